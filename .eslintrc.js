@@ -79,6 +79,7 @@ module.exports = {
   ignorePatterns: ['build/', 'coverage/', 'test-results/', '!.eslintrc.js'],
   settings: { 'import/ignore': ['node_modules'] },
   rules: {
+    'react/react-in-jsx-scope': 'off',
     'import/no-cycle': ['error', { ignoreExternal: true }],
     'import/order': [
       'error',

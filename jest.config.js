@@ -17,6 +17,7 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
   testMatch: ['**/*.test.{ts,tsx}'],
+  testEnvironment: '<rootDir>/test/environment.js',
   testTimeout: 60_000,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],

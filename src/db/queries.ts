@@ -3,8 +3,11 @@ import {
   COLLECTIONS,
   createEmptyRecordSet,
   ENTRY_COLLECTIONS,
+  getRecordDate,
+  UNIQUE_DATE_COLLECTIONS,
   type Collection,
   type RecordSet,
+  type TaggedRecord,
 } from '../domain/records';
 import type { IsoDate } from '../utils/dates';
 import type { DateBounds, DateQuery, Repo } from './Repo';
@@ -40,4 +43,17 @@ export async function findEarliestDate(
 ): Promise<IsoDate | null> {
   const [date] = await listDatesAcross(repo, collections, { order: 'ascending', limit: 1 });
   return date ?? null;
+}
+
+/** Returns true when `collection` allows one record per date and `record`'s date already has one. */
+export async function isDateTaken(
+  repo: Repo,
+  { collection, record }: TaggedRecord,
+): Promise<boolean> {
+  if (!UNIQUE_DATE_COLLECTIONS.includes(collection)) {
+    return false;
+  }
+  const date = getRecordDate(record);
+  const sameDayRecords = await repo.listRecords(collection, { from: date, to: date });
+  return sameDayRecords.length > 0;
 }

@@ -1,5 +1,7 @@
 import type { Collection, MealSlot, PhaseKind, Rating, WorkoutType } from './records';
 
+export const SAVE_FAILED_MESSAGE = "Couldn't save — try again";
+
 /** The singular noun for a record of each collection. Every plural adds "s". */
 export const RECORD_NOUNS: Record<Collection, string> = {
   measurements: 'measurement',

@@ -20,6 +20,11 @@ export type RecordOf<C extends Collection> = InferOutput<(typeof RECORD_SCHEMAS)
 export type AnyRecord = RecordOf<Collection>;
 export type RecordSet = { [C in Collection]: RecordOf<C>[] };
 
+/** A record together with the name of its collection. */
+export type TaggedRecord<C extends Collection = Collection> = {
+  [K in C]: { collection: K; record: RecordOf<K> };
+}[C];
+
 export type Measurement = RecordOf<'measurements'>;
 export type Meal = RecordOf<'meals'>;
 export type Workout = RecordOf<'workouts'>;

@@ -1,0 +1,15 @@
+import type { LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Uses the browser at `CHROMIUM_PATH`, or else the first Chromium on `PATH`. */
+export function getChromiumLaunchOptions(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map(name => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
+  return { executablePath, args: ['--disable-quic'] };
+}

@@ -1,0 +1,20 @@
+import { QueryClient } from '@tanstack/react-query';
+
+/** The prefix of every query over the user's records. A write to them invalidates all of these. */
+export const RECORDS_QUERY_KEY = ['records'] as const;
+export const SETTINGS_QUERY_KEY = ['settings'] as const;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        // All data is local: it changes only through a write, and connectivity is irrelevant.
+        networkMode: 'always',
+        retry: false,
+        staleTime: Infinity,
+        structuralSharing: false,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/Screen';
+
+export function TrendsScreen(): ReactElement {
+  return <Screen title="Trends">{null}</Screen>;
+}

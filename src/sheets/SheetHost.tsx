@@ -1,0 +1,87 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Prompt } from '../components/Prompt';
+import {
+  cancelSheetDiscard,
+  closeSheet,
+  completeSheetClose,
+  requestSheetDismissal,
+  useSheetStore,
+} from '../state/sheetStore';
+import { colors, radius, SCREEN_MARGIN, spacing } from '../theme';
+
+const BACKDROP_PROPS = { role: 'button', 'aria-label': 'Dismiss' } as const;
+
+/** Presents the content that `openSheet` requests. */
+export function SheetHost(): ReactElement {
+  const { status, content, contentKey, isConfirmingDiscard } = useSheetStore();
+  const sheetRef = useRef<ActionSheetRef>(null);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (status === 'open') {
+      sheetRef.current?.show();
+    } else if (status === 'closing') {
+      sheetRef.current?.hide();
+    }
+  }, [status]);
+
+  useEffect(() => {
+    if (isConfirmingDiscard) {
+      Keyboard.dismiss();
+    }
+  }, [isConfirmingDiscard]);
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      overdrawEnabled={false}
+      // The library drops its own bottom inset on any keyboard event, even a suppressed keyboard.
+      useBottomSafeAreaPadding={false}
+      overlayColor={colors.scrim}
+      defaultOverlayOpacity={0.6}
+      backdropProps={BACKDROP_PROPS}
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.indicator}
+      onRequestClose={requestSheetDismissal}
+      onBeforeClose={closeSheet}
+      onClose={completeSheetClose}
+    >
+      <View
+        onAccessibilityEscape={() => requestSheetDismissal() && closeSheet()}
+        style={[styles.body, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+      >
+        <View key={contentKey} style={isConfirmingDiscard ? styles.hidden : styles.body}>
+          {content}
+        </View>
+        {isConfirmingDiscard && (
+          <View style={styles.prompt}>
+            <Prompt
+              title="Discard what you entered?"
+              message="It hasn't been saved."
+              actions={[
+                { label: 'Discard', variant: 'destructiveSecondary', onPress: closeSheet },
+                { label: 'Keep editing', onPress: cancelSheetDiscard },
+              ]}
+            />
+          </View>
+        )}
+      </View>
+    </ActionSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.cardBackground,
+  },
+  indicator: { width: 40, height: 4, marginTop: spacing.sm, backgroundColor: colors.outline },
+  body: { flexShrink: 1 },
+  hidden: { display: 'none' },
+  prompt: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.md },
+});

@@ -1,0 +1,65 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-actions-sheet';
+import { AppText } from '../components/AppText';
+import { IconButton } from '../components/IconButton';
+import { closeSheet, requestSheetDismissal } from '../state/sheetStore';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../theme';
+
+export interface SheetLayoutProps {
+  title: string;
+  /** The control beside the title. Defaults to a Close button. */
+  action?: ReactNode;
+  /** Stays pinned under the scrolling content. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The frame of every sheet: a title, scrolling content and a pinned footer. */
+export function SheetLayout({ title, action, footer, children }: SheetLayoutProps): ReactElement {
+  const closeButton = (
+    <IconButton icon={X} label="Close" onPress={() => requestSheetDismissal() && closeSheet()} />
+  );
+  return (
+    <View style={styles.layout}>
+      <View style={styles.header}>
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        {action === undefined ? closeButton : action}
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroll}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layout: { flexShrink: 1 },
+  header: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: SCREEN_MARGIN,
+    marginTop: spacing.sm,
+    marginBottom: spacing.md,
+  },
+  title: { flex: 1 },
+  scroll: { flexGrow: 0, flexShrink: 1 },
+  content: { gap: spacing.md, paddingHorizontal: SCREEN_MARGIN },
+  footer: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.md },
+});
