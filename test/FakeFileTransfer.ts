@@ -13,7 +13,7 @@ export class FakeFileTransfer implements FileTransfer {
   setNextPick(name: string, text: string, sizeBytes = Buffer.byteLength(text)) {
     this.nextPick = {
       name,
-      sizeBytes,
+      getSizeBytes: async () => sizeBytes,
       readText: async () => text,
       release: async () => {
         this.temporaryFileNames.delete(name);

@@ -12,7 +12,7 @@ async function downloadFile({ name, mimeType, text }: OutgoingFile): Promise<'sh
 function toPickedFile(file: File): PickedFile {
   return {
     name: file.name,
-    sizeBytes: file.size,
+    getSizeBytes: async () => file.size,
     readText: () => file.text(),
     release: async () => {},
   };

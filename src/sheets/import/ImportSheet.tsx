@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { LoadingIndicator } from '../../components/LoadingIndicator';
+import { FILE_REFUSALS } from '../../domain/fileKinds';
+import { useTask } from '../../hooks/useTask';
+import type { PickedFile } from '../../services/FileTransfer';
+import { SheetLayout } from '../SheetLayout';
+import { readPickedFile } from './readPickedFile';
+import { RefusedFileSheet } from './RefusedFileSheet';
+
+export interface ImportSheetProps {
+  file: PickedFile;
+}
+
+/** Reads `file` and shows the importer for its content, or the reason that it has none. */
+export function ImportSheet({ file }: ImportSheetProps): ReactElement {
+  const content = useTask(() => readPickedFile(file)).query.data;
+
+  if (content === undefined) {
+    return (
+      <SheetLayout title={`Import ${file.name}`}>
+        <LoadingIndicator message="Reading the file" />
+      </SheetLayout>
+    );
+  }
+  switch (content.kind) {
+    case 'json':
+    case 'csv':
+      return <RefusedFileSheet fileName={file.name} refusal={FILE_REFUSALS.unreadable} />;
+    default:
+      return <RefusedFileSheet fileName={file.name} refusal={FILE_REFUSALS[content.kind]} />;
+  }
+}
