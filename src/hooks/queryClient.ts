@@ -18,3 +18,10 @@ export function createQueryClient(): QueryClient {
     },
   });
 }
+
+/** Marks every records query stale and starts refreshing the visible ones. */
+export async function invalidateRecordsQueries(queryClient: QueryClient): Promise<void> {
+  // Invalidation alone keeps a first load that is in flight, which may predate the write.
+  await queryClient.cancelQueries({ queryKey: RECORDS_QUERY_KEY });
+  queryClient.invalidateQueries({ queryKey: RECORDS_QUERY_KEY });
+}

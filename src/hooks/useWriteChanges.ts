@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { ChangeSet } from '../domain/records';
 import { useRepo } from './contexts';
-import { RECORDS_QUERY_KEY, SETTINGS_QUERY_KEY } from './queryClient';
+import { invalidateRecordsQueries, SETTINGS_QUERY_KEY } from './queryClient';
 
 /**
  * Returns the function through which every record and setting is written. It applies `changes` in
@@ -16,9 +16,7 @@ export function useWriteChanges(): (changes: ChangeSet) => Promise<void> {
     async changes => {
       await repo.write(changes);
       if (changes.clear ?? changes.remove ?? changes.put) {
-        // Invalidation alone keeps a first load that is in flight, which may predate the write.
-        await queryClient.cancelQueries({ queryKey: RECORDS_QUERY_KEY });
-        queryClient.invalidateQueries({ queryKey: RECORDS_QUERY_KEY });
+        await invalidateRecordsQueries(queryClient);
       }
       if (changes.settings) {
         await queryClient.invalidateQueries({ queryKey: SETTINGS_QUERY_KEY });
