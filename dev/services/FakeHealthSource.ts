@@ -1,6 +1,7 @@
 import { range } from 'd3-array';
 import { randomLcg } from 'd3-random';
-import type { HealthReading, HealthSource } from '../../src/services/HealthSource';
+import type { HealthReading } from '../../src/domain/healthCache';
+import type { HealthSource } from '../../src/services/HealthSource';
 import { fromDayNumber, toDayNumber, type IsoDate } from '../../src/utils/dates';
 
 export const HEALTH_MODES = ['granted', 'denied', 'unavailable', 'empty', 'slow'] as const;

@@ -11,6 +11,7 @@ import SettingsIcon from 'lucide-react-native/icons/settings';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHealthSync } from '../hooks/useHealthSync';
 import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { LogScreen } from '../screens/log/LogScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -50,6 +51,7 @@ const TABS = [
 ];
 
 export function TabNavigator(): ReactElement {
+  useHealthSync();
   const tabBarHeight = TAB_BAR_CONTENT_HEIGHT + useSafeAreaInsets().bottom;
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>

@@ -1,7 +1,5 @@
-import type { HealthDaily } from '../domain/records';
+import type { HealthReading } from '../domain/healthCache';
 import type { IsoDate } from '../utils/dates';
-
-export type HealthReading = Omit<HealthDaily, 'fetchedAt'>;
 
 /** Read-only access to the phone's health store. */
 export interface HealthSource {

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { healthCoverageSchema } from '../domain/healthCache';
 import {
   durationSchema,
   ratingSchema,
@@ -20,6 +21,7 @@ const PREFERENCE_SCHEMAS = {
     effort: v.nullable(ratingSchema),
   }),
   lastExportAt: timestampSchema,
+  healthCoverage: v.nullable(healthCoverageSchema),
 };
 
 type PreferenceKey = keyof typeof PREFERENCE_SCHEMAS;

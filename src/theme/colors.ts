@@ -3,6 +3,7 @@ export const colors = {
   cardBackground: '#1E2024',
   controlBackground: '#282B31',
   controlSelected: '#33373E',
+  switchTrack: '#4A4F57',
   destructiveBackground: '#B8433E',
   divider: 'rgba(255, 255, 255, 0.07)',
   outline: 'rgba(255, 255, 255, 0.18)',
