@@ -1,0 +1,63 @@
+/** What a `TimeChart` draws, in day numbers and values. It holds no pixels. */
+import type { DayValue } from '../../domain/series';
+import type { Domain } from './plot';
+import type { Tick } from './ticks';
+
+export interface ChartPoint extends DayValue {
+  /** Applies to the segment that ends at this point. */
+  isDashed: boolean;
+}
+
+export interface ChartLine {
+  color: string;
+  /** In date order. */
+  points: readonly ChartPoint[];
+  /** Drawn as faint dots. */
+  readings: readonly DayValue[];
+}
+
+export interface ChartBar {
+  days: Domain;
+  /** Null means no data, which is drawn differently from 0. */
+  value: number | null;
+}
+
+export interface ChartBars {
+  color: string;
+  /** In date order, without gaps. */
+  bars: readonly ChartBar[];
+  /** The value of a bar as tall as the plot. */
+  maxValue: number;
+}
+
+export interface ChartBand {
+  days: Domain;
+  label: string;
+  color: string;
+}
+
+export interface ChartAxis {
+  ticks: readonly Tick[];
+  color?: string;
+}
+
+export interface TimeChartModel {
+  /** What a screen reader says. */
+  summary?: string;
+  days: Domain;
+  values: Domain;
+  lines: readonly ChartLine[];
+  /** Shades the area under each line, or between the first two. */
+  fill?: 'under' | 'between';
+  /** Drawn behind the lines. */
+  bars?: ChartBars;
+  bands?: readonly ChartBand[];
+  hasZeroLine?: boolean;
+  /** Without axes, the plot fills the chart. */
+  axes?: {
+    left: ChartAxis;
+    right?: ChartAxis;
+    hasTimeLabels: boolean;
+    hasBandLabels: boolean;
+  };
+}

@@ -1,0 +1,185 @@
+/** Daily series of the body measures. Values stay metric; `Series.unit` is the unit to show. */
+import { bisector, mean, sum } from 'd3-array';
+import { addDays, DAYS_PER_WEEK, toDayNumber, type DateRange } from '../utils/dates';
+import type { Unit, UnitSettings } from '../utils/units';
+import { getMeasureUnit, MEASURE_LABELS, type Measure } from './measures';
+import type { Measurement } from './records';
+
+const LOOK_BACK_DAYS = 6;
+const MIN_AVERAGE_DAYS = 3;
+const MIN_RATE_SPAN_DAYS = 14;
+const MIN_LINE_POINTS = 2;
+
+export type SeriesMeasure = Measure | 'leanMassKg';
+
+export const SERIES_LABELS: Record<SeriesMeasure, string> = {
+  ...MEASURE_LABELS,
+  leanMassKg: 'Lean mass',
+};
+
+export type SeriesInput = Pick<Measurement, 'date' | Measure>;
+
+export interface DayValue {
+  dayNumber: number;
+  value: number;
+}
+
+export interface LinePoint extends DayValue {
+  /** False when the day has no 7-day average, so that `value` is the day's own value. */
+  isAverage: boolean;
+  /** True when the segment that ends here crosses a gap or touches a point that is no average. */
+  isDashed: boolean;
+}
+
+export interface Series {
+  measure: SeriesMeasure;
+  unit: Unit;
+  /** The mean of each measured day of the range, in date order. */
+  readings: DayValue[];
+  /** The line, in date order. */
+  points: LinePoint[];
+  /** The last point minus the first. Null with fewer than 2 points. */
+  change: number | null;
+  /** The least-squares slope of `readings` per week. Null when they span under 14 days. */
+  weeklyRate: number | null;
+}
+
+export interface Recomposition {
+  waist: Series;
+  weight: Series;
+}
+
+/** One element for each day from a known first day. Null marks a day without a value. */
+type DailyValues = (number | null)[];
+
+/** Returns the dates whose measurements the series of `range` depends on. */
+export function addLookBack(range: DateRange): DateRange {
+  return { from: addDays(range.from, -LOOK_BACK_DAYS), to: range.to };
+}
+
+function computeDailyMeans(
+  measurements: readonly SeriesInput[],
+  measure: Measure,
+  bounds: DateRange,
+): DailyValues {
+  const firstDay = toDayNumber(bounds.from);
+  const dayCount = toDayNumber(bounds.to) - firstDay + 1;
+  const totals = new Array<number>(dayCount).fill(0);
+  const counts = new Array<number>(dayCount).fill(0);
+  for (const measurement of measurements) {
+    const value = measurement[measure];
+    const index = toDayNumber(measurement.date) - firstDay;
+    if (value !== null && index >= 0 && index < dayCount) {
+      totals[index] = (totals[index] ?? 0) + value;
+      counts[index] = (counts[index] ?? 0) + 1;
+    }
+  }
+  return counts.map((count, index) => (count === 0 ? null : (totals[index] ?? 0) / count));
+}
+
+function computeLeanMass(measurements: readonly SeriesInput[], bounds: DateRange): DailyValues {
+  const bodyFatValues = computeDailyMeans(measurements, 'bodyFatPct', bounds);
+  return computeDailyMeans(measurements, 'weightKg', bounds).map((weightKg, index) => {
+    const bodyFatPct = bodyFatValues[index] ?? null;
+    return weightKg === null || bodyFatPct === null ? null : weightKg * (1 - bodyFatPct / 100);
+  });
+}
+
+function computeSevenDayAverage(values: DailyValues, lastIndex: number): number | null {
+  let total = 0;
+  let count = 0;
+  for (let index = lastIndex - LOOK_BACK_DAYS; index <= lastIndex; index++) {
+    const value = values[index] ?? null;
+    if (value !== null) {
+      total += value;
+      count += 1;
+    }
+  }
+  return count >= MIN_AVERAGE_DAYS ? total / count : null;
+}
+
+/** `values` starts on `firstDay`. Its look-back days count in averages, and yield no point. */
+function computeLine(values: DailyValues, firstDay: number): Pick<Series, 'readings' | 'points'> {
+  const readings: DayValue[] = [];
+  const points: LinePoint[] = [];
+  let hadAverage = false;
+  for (let index = LOOK_BACK_DAYS; index < values.length; index++) {
+    const dayNumber = firstDay + index;
+    const reading = values[index] ?? null;
+    const average = computeSevenDayAverage(values, index);
+    const value = average ?? reading;
+    const isAverage = average !== null;
+    if (reading !== null) {
+      readings.push({ dayNumber, value: reading });
+    }
+    if (value !== null) {
+      const isDashed = points.length > 0 && !(isAverage && hadAverage);
+      points.push({ dayNumber, value, isAverage, isDashed });
+    }
+    hadAverage = isAverage;
+  }
+  return { readings, points };
+}
+
+export function isLineDrawable(points: readonly unknown[]): boolean {
+  return points.length >= MIN_LINE_POINTS;
+}
+
+function subtractEnds(values: readonly DayValue[], key: keyof DayValue): number {
+  return (values.at(-1)?.[key] ?? 0) - (values[0]?.[key] ?? 0);
+}
+
+function computeWeeklyRate(readings: readonly DayValue[]): number | null {
+  if (subtractEnds(readings, 'dayNumber') < MIN_RATE_SPAN_DAYS) {
+    return null;
+  }
+  const meanDay = mean(readings, reading => reading.dayNumber) ?? 0;
+  const covariation = sum(readings, ({ dayNumber, value }) => (dayNumber - meanDay) * value);
+  const dayVariation = sum(readings, ({ dayNumber }) => (dayNumber - meanDay) ** 2);
+  return (covariation / dayVariation) * DAYS_PER_WEEK;
+}
+
+/** `measurements` may be in any order, and must cover `addLookBack(range)`. */
+export function buildSeries(
+  measurements: readonly SeriesInput[],
+  measure: SeriesMeasure,
+  range: DateRange,
+  units: UnitSettings,
+): Series {
+  const bounds = addLookBack(range);
+  const isLeanMass = measure === 'leanMassKg';
+  const values = isLeanMass
+    ? computeLeanMass(measurements, bounds)
+    : computeDailyMeans(measurements, measure, bounds);
+  const { readings, points } = computeLine(values, toDayNumber(bounds.from));
+  return {
+    measure,
+    unit: isLeanMass ? units.weightUnit : getMeasureUnit(measure, units),
+    readings,
+    points,
+    change: isLineDrawable(points) ? subtractEnds(points, 'value') : null,
+    weeklyRate: computeWeeklyRate(readings),
+  };
+}
+
+/** `measurements` may be in any order, and must cover `addLookBack(range)`. */
+export function buildRecomposition(
+  measurements: readonly SeriesInput[],
+  range: DateRange,
+  units: UnitSettings,
+): Recomposition {
+  return {
+    waist: buildSeries(measurements, 'waistCm', range, units),
+    weight: buildSeries(measurements, 'weightKg', range, units),
+  };
+}
+
+const dayBisector = bisector((point: DayValue) => point.dayNumber);
+
+/** Returns the point nearest to `dayNumber`, or the last point when `dayNumber` is null. */
+export function findNearestPoint<Point extends DayValue>(
+  points: readonly Point[],
+  dayNumber: number | null,
+): Point | undefined {
+  return dayNumber === null ? points.at(-1) : points[dayBisector.center(points, dayNumber)];
+}
