@@ -8,6 +8,7 @@ import { Card } from './Card';
 export interface PromptProps {
   title: string;
   message: string;
+  /** Top to bottom. Put the harmless one last, where the second tap of a double tap lands. */
   actions: Pick<ButtonProps, 'label' | 'onPress' | 'variant'>[];
 }
 
@@ -27,7 +28,7 @@ export function Prompt({ title, message, actions }: PromptProps): ReactElement {
       </Card>
       <View style={styles.actions}>
         {actions.map(action => (
-          <Button key={action.label} {...action} style={styles.action} />
+          <Button key={action.label} {...action} />
         ))}
       </View>
     </View>
@@ -37,6 +38,5 @@ export function Prompt({ title, message, actions }: PromptProps): ReactElement {
 const styles = StyleSheet.create({
   prompt: { gap: spacing.md },
   question: { gap: spacing.xs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, minWidth: '40%' },
+  actions: { gap: spacing.sm },
 });

@@ -9,3 +9,9 @@ export function countCharacters(text: string): number {
 export function normalizeNote(text: string): string | null {
   return text.replaceAll('\0', '').trim() || null;
 }
+
+/** Returns the message for a note that is over the limit, or null. */
+export function validateNote(text: string): string | null {
+  const isTooLong = countCharacters(text.trim()) > NOTE_MAX_LENGTH;
+  return isTooLong ? `A note can have up to ${NOTE_MAX_LENGTH} characters.` : null;
+}
