@@ -13,11 +13,19 @@ export interface SheetLayoutProps {
   action?: ReactNode;
   /** Stays pinned under the scrolling content. */
   footer?: ReactNode;
+  /** False for a sheet whose content is its own scrolling list. */
+  isScrollable?: boolean;
   children?: ReactNode;
 }
 
 /** The frame of every sheet: a title, scrolling content and a pinned footer. */
-export function SheetLayout({ title, action, footer, children }: SheetLayoutProps): ReactElement {
+export function SheetLayout({
+  title,
+  action,
+  footer,
+  isScrollable = true,
+  children,
+}: SheetLayoutProps): ReactElement {
   const closeButton = (
     <IconButton icon={X} label="Close" onPress={() => requestSheetDismissal() && closeSheet()} />
   );
@@ -35,13 +43,17 @@ export function SheetLayout({ title, action, footer, children }: SheetLayoutProp
         </AppText>
         {action === undefined ? closeButton : action}
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.scroll}
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
+      {isScrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroll}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.scroll, styles.content]}>{children}</View>
+      )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
   );

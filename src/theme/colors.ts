@@ -36,6 +36,8 @@ export const measureColors = {
   bodyFatPct: colors.seriesBodyFat,
 } as const;
 
+export const phaseColors = { cut: '#7CCBE3', bulk: '#E9A3C3', maintain: '#BDC3CB' } as const;
+
 export interface Gradient {
   /** Clockwise from the top, as in CSS. */
   angleDegrees: number;
