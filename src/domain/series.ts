@@ -2,6 +2,7 @@
 import { bisector, mean, sum } from 'd3-array';
 import { addDays, DAYS_PER_WEEK, toDayNumber, type DateRange } from '../utils/dates';
 import type { Unit, UnitSettings } from '../utils/units';
+import { computeDailyValues, type DailyValue } from './dailyValues';
 import { getMeasureUnit, MEASURE_LABELS, type Measure } from './measures';
 import type { Measurement } from './records';
 
@@ -17,14 +18,7 @@ export const SERIES_LABELS: Record<SeriesMeasure, string> = {
   leanMassKg: 'Lean mass',
 };
 
-export type SeriesInput = Pick<Measurement, 'date' | Measure>;
-
-export interface DayValue {
-  dayNumber: number;
-  value: number;
-}
-
-export interface LinePoint extends DayValue {
+export interface LinePoint extends DailyValue {
   /** False when the day has no 7-day average, so that `value` is the day's own value. */
   isAverage: boolean;
   /** True when the segment that ends here crosses a gap or touches a point that is no average. */
@@ -35,7 +29,7 @@ export interface Series {
   measure: SeriesMeasure;
   unit: Unit;
   /** The mean of each measured day of the range, in date order. */
-  readings: DayValue[];
+  readings: DailyValue[];
   /** The line, in date order. */
   points: LinePoint[];
   /** The last point minus the first. Null with fewer than 2 points. */
@@ -50,42 +44,35 @@ export interface Recomposition {
 }
 
 /** One element for each day from a known first day. Null marks a day without a value. */
-type DailyValues = (number | null)[];
+type ValuesByDay = (number | null)[];
 
 /** Returns the dates whose measurements the series of `range` depends on. */
 export function addLookBack(range: DateRange): DateRange {
   return { from: addDays(range.from, -LOOK_BACK_DAYS), to: range.to };
 }
 
-function computeDailyMeans(
-  measurements: readonly SeriesInput[],
-  measure: Measure,
-  bounds: DateRange,
-): DailyValues {
+function indexByDay(dailyValues: readonly DailyValue[], bounds: DateRange): ValuesByDay {
   const firstDay = toDayNumber(bounds.from);
-  const dayCount = toDayNumber(bounds.to) - firstDay + 1;
-  const totals = new Array<number>(dayCount).fill(0);
-  const counts = new Array<number>(dayCount).fill(0);
-  for (const measurement of measurements) {
-    const value = measurement[measure];
-    const index = toDayNumber(measurement.date) - firstDay;
-    if (value !== null && index >= 0 && index < dayCount) {
-      totals[index] = (totals[index] ?? 0) + value;
-      counts[index] = (counts[index] ?? 0) + 1;
+  const values: ValuesByDay = new Array(toDayNumber(bounds.to) - firstDay + 1).fill(null);
+  dailyValues.forEach(({ dayNumber, value }) => {
+    const index = dayNumber - firstDay;
+    if (index >= 0 && index < values.length) {
+      values[index] = value;
     }
-  }
-  return counts.map((count, index) => (count === 0 ? null : (totals[index] ?? 0) / count));
+  });
+  return values;
 }
 
-function computeLeanMass(measurements: readonly SeriesInput[], bounds: DateRange): DailyValues {
-  const bodyFatValues = computeDailyMeans(measurements, 'bodyFatPct', bounds);
-  return computeDailyMeans(measurements, 'weightKg', bounds).map((weightKg, index) => {
+function computeLeanMass(measurements: readonly Measurement[], bounds: DateRange): ValuesByDay {
+  const weights = indexByDay(computeDailyValues(measurements, 'weightKg'), bounds);
+  const bodyFatValues = indexByDay(computeDailyValues(measurements, 'bodyFatPct'), bounds);
+  return weights.map((weightKg, index) => {
     const bodyFatPct = bodyFatValues[index] ?? null;
     return weightKg === null || bodyFatPct === null ? null : weightKg * (1 - bodyFatPct / 100);
   });
 }
 
-function computeSevenDayAverage(values: DailyValues, lastIndex: number): number | null {
+function computeSevenDayAverage(values: ValuesByDay, lastIndex: number): number | null {
   let total = 0;
   let count = 0;
   for (let index = lastIndex - LOOK_BACK_DAYS; index <= lastIndex; index++) {
@@ -99,8 +86,8 @@ function computeSevenDayAverage(values: DailyValues, lastIndex: number): number 
 }
 
 /** `values` starts on `firstDay`. Its look-back days count in averages, and yield no point. */
-function computeLine(values: DailyValues, firstDay: number): Pick<Series, 'readings' | 'points'> {
-  const readings: DayValue[] = [];
+function computeLine(values: ValuesByDay, firstDay: number): Pick<Series, 'readings' | 'points'> {
+  const readings: DailyValue[] = [];
   const points: LinePoint[] = [];
   let hadAverage = false;
   for (let index = LOOK_BACK_DAYS; index < values.length; index++) {
@@ -125,11 +112,11 @@ export function isLineDrawable(points: readonly unknown[]): boolean {
   return points.length >= MIN_LINE_POINTS;
 }
 
-function subtractEnds(values: readonly DayValue[], key: keyof DayValue): number {
+function subtractEnds(values: readonly DailyValue[], key: keyof DailyValue): number {
   return (values.at(-1)?.[key] ?? 0) - (values[0]?.[key] ?? 0);
 }
 
-function computeWeeklyRate(readings: readonly DayValue[]): number | null {
+function computeWeeklyRate(readings: readonly DailyValue[]): number | null {
   if (subtractEnds(readings, 'dayNumber') < MIN_RATE_SPAN_DAYS) {
     return null;
   }
@@ -141,7 +128,7 @@ function computeWeeklyRate(readings: readonly DayValue[]): number | null {
 
 /** `measurements` may be in any order, and must cover `addLookBack(range)`. */
 export function buildSeries(
-  measurements: readonly SeriesInput[],
+  measurements: readonly Measurement[],
   measure: SeriesMeasure,
   range: DateRange,
   units: UnitSettings,
@@ -150,7 +137,7 @@ export function buildSeries(
   const isLeanMass = measure === 'leanMassKg';
   const values = isLeanMass
     ? computeLeanMass(measurements, bounds)
-    : computeDailyMeans(measurements, measure, bounds);
+    : indexByDay(computeDailyValues(measurements, measure), bounds);
   const { readings, points } = computeLine(values, toDayNumber(bounds.from));
   return {
     measure,
@@ -164,7 +151,7 @@ export function buildSeries(
 
 /** `measurements` may be in any order, and must cover `addLookBack(range)`. */
 export function buildRecomposition(
-  measurements: readonly SeriesInput[],
+  measurements: readonly Measurement[],
   range: DateRange,
   units: UnitSettings,
 ): Recomposition {
@@ -174,10 +161,10 @@ export function buildRecomposition(
   };
 }
 
-const dayBisector = bisector((point: DayValue) => point.dayNumber);
+const dayBisector = bisector((point: DailyValue) => point.dayNumber);
 
 /** Returns the point nearest to `dayNumber`, or the last point when `dayNumber` is null. */
-export function findNearestPoint<Point extends DayValue>(
+export function findNearestPoint<Point extends DailyValue>(
   points: readonly Point[],
   dayNumber: number | null,
 ): Point | undefined {

@@ -1,7 +1,7 @@
 /** Builds the SVG path data of time charts. */
 import { scaleLinear } from 'd3-scale';
 import { area } from 'd3-shape';
-import type { DayValue } from '../../domain/series';
+import type { DailyValue } from '../../domain/dailyValues';
 import type { Plot } from './plot';
 import type { ChartPoint } from './timeChartModel';
 
@@ -27,7 +27,8 @@ function formatPixel({ x, y }: Pixel): string {
 export function projectLine(points: readonly ChartPoint[], plot: Plot): LinePixel[] {
   const firstDay = points[0]?.dayNumber ?? 0;
   const dayWidth = plot.x(1) - plot.x(0);
-  const getColumn = (point: DayValue): number => Math.ceil((point.dayNumber - firstDay) * dayWidth);
+  const getColumn = (point: DailyValue): number =>
+    Math.ceil((point.dayNumber - firstDay) * dayWidth);
   const pixels: LinePixel[] = [];
   let isDashed = false;
   points.forEach((point, index) => {
@@ -82,7 +83,7 @@ export function buildAreaBetweenPath(first: readonly Pixel[], second: readonly P
 }
 
 /** Returns one very short segment per value. A round line cap turns each into a dot. */
-export function buildDotsPath(values: readonly DayValue[], plot: Plot): string {
+export function buildDotsPath(values: readonly DailyValue[], plot: Plot): string {
   return values
     .map(({ dayNumber, value }) => `M${formatPixel({ x: plot.x(dayNumber), y: plot.y(value) })}h.1`)
     .join('');

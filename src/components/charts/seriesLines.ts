@@ -1,5 +1,6 @@
 /** Converts body series to chart lines, for the compact charts and for those of Trends. */
-import type { DayValue, Recomposition, Series, SeriesMeasure } from '../../domain/series';
+import type { DailyValue } from '../../domain/dailyValues';
+import type { Recomposition, Series, SeriesMeasure } from '../../domain/series';
 import { describeSeries } from '../../domain/seriesText';
 import { colors, measureColors } from '../../theme';
 import { computeDomain, type Domain } from './plot';
@@ -39,7 +40,7 @@ function buildChangeLine(series: Series, hasReadings: boolean): ChartLine {
 /** Returns the extent of `key` over the points and readings of `lines`. */
 export function computeLineDomain(
   lines: readonly ChartLine[],
-  key: keyof DayValue,
+  key: keyof DailyValue,
   minSpan = 0,
 ): Domain {
   const values = lines.flatMap(line => [...line.points, ...line.readings]).map(item => item[key]);

@@ -1,9 +1,9 @@
 /** What a `TimeChart` draws, in day numbers and values. It holds no pixels. */
-import type { DayValue } from '../../domain/series';
+import type { DailyValue } from '../../domain/dailyValues';
 import type { Domain } from './plot';
 import type { Tick } from './ticks';
 
-export interface ChartPoint extends DayValue {
+export interface ChartPoint extends DailyValue {
   /** Applies to the segment that ends at this point. */
   isDashed: boolean;
 }
@@ -13,7 +13,7 @@ export interface ChartLine {
   /** In date order. */
   points: readonly ChartPoint[];
   /** Drawn as faint dots. */
-  readings: readonly DayValue[];
+  readings: readonly DailyValue[];
 }
 
 export interface ChartBar {
