@@ -4,6 +4,7 @@ import { FILE_REFUSALS } from '../../domain/fileKinds';
 import { useTask } from '../../hooks/useTask';
 import type { PickedFile } from '../../services/FileTransfer';
 import { SheetLayout } from '../SheetLayout';
+import { BackupImportSheet } from './backup/BackupImportSheet';
 import { readPickedFile } from './readPickedFile';
 import { RefusedFileSheet } from './RefusedFileSheet';
 
@@ -24,6 +25,7 @@ export function ImportSheet({ file }: ImportSheetProps): ReactElement {
   }
   switch (content.kind) {
     case 'json':
+      return <BackupImportSheet fileName={file.name} text={content.text} />;
     case 'csv':
       return <RefusedFileSheet fileName={file.name} refusal={FILE_REFUSALS.unreadable} />;
     default:

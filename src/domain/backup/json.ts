@@ -1,0 +1,121 @@
+/**
+ * Parses untrusted JSON within fixed limits, and finds line numbers in it. jsonc-parser is about 40
+ * times slower than `JSON.parse` on Hermes, so it runs only to locate an error.
+ */
+import { visit, type JSONPath, type JSONVisitor } from 'jsonc-parser/lib/esm/main.js';
+import { formatInteger } from '../../utils/formatNumber';
+import { BackupError } from './BackupError';
+
+/** A backup has 3 levels. The rest leaves room for unknown keys. */
+export const MAX_NESTING_DEPTH = 32;
+
+/**
+ * Each of these characters makes a parser allocate, so their counts bound its memory. The limits
+ * exceed the counts in a backup of the maximum file size.
+ */
+const CHARACTER_LIMITS = { '[': 100_000, '{': 400_000, ',': 2_500_000, '\\': 2_500_000 };
+
+const TOO_COMPLEX = {
+  title: "This isn't a Beltline backup",
+  message: 'It is nested too deeply or holds too many values. Pick a file made by Export backup.',
+};
+
+function exceedsCount(text: string, character: string, limit: number): boolean {
+  let count = 0;
+  let index = text.indexOf(character);
+  while (index !== -1 && count <= limit) {
+    count += 1;
+    index = text.indexOf(character, index + 1);
+  }
+  return count > limit;
+}
+
+/** Recurses at most `limit` levels. */
+function exceedsDepth(value: unknown, limit: number): boolean {
+  if (typeof value !== 'object' || value === null) {
+    return false;
+  }
+  return (
+    limit === 0 ||
+    Object.values(value).some(child => typeof child === 'object' && exceedsDepth(child, limit - 1))
+  );
+}
+
+function visitJson(text: string, visitor: JSONVisitor): void {
+  // The scanner copies a run of blanks one character at a time, which takes memory for each.
+  visit(text.replace(/([ \t])[ \t]+/g, '$1'), visitor, { disallowComments: true });
+}
+
+/** Throws at the first syntax error or excess level, which also ends the visitor's recursion. */
+function throwSyntaxError(text: string): never {
+  const checkDepth: JSONVisitor['onObjectBegin'] = (_offset, _length, _line, _column, getPath) => {
+    if (getPath().length >= MAX_NESTING_DEPTH) {
+      throw new BackupError(TOO_COMPLEX);
+    }
+  };
+  const title = 'This backup is damaged';
+  const advice = 'The file may be cut short or edited. Pick another copy.';
+  let lastKey: string | undefined;
+
+  visitJson(text, {
+    onObjectBegin: checkDepth,
+    onArrayBegin: checkDepth,
+    onObjectProperty: key => {
+      lastKey = key;
+    },
+    onError: (_code, _offset, _length, lineIndex) => {
+      const field = lastKey === undefined ? '' : `, near ${formatExcerpt(lastKey)}`;
+      const message = `Line ${formatInteger(lineIndex + 1)}${field}: expected valid JSON. ${advice}`;
+      throw new BackupError({ title, message });
+    },
+  });
+  throw new BackupError({ title, message: `It isn't valid JSON. ${advice}` });
+}
+
+const EXCERPT_LENGTH = 40;
+
+/** Quotes the start of `text` for an error message. */
+export function formatExcerpt(text: string): string {
+  return `“${text.slice(0, EXCERPT_LENGTH)}${text.length > EXCERPT_LENGTH ? '…' : ''}”`;
+}
+
+/** Throws `BackupError` when `text` is not JSON or exceeds a limit. */
+export function parseJson(text: string): unknown {
+  const limits = Object.entries(CHARACTER_LIMITS);
+  if (limits.some(([character, limit]) => exceedsCount(text, character, limit))) {
+    throw new BackupError(TOO_COMPLEX);
+  }
+  let value: unknown;
+  try {
+    value = JSON.parse(text);
+  } catch {
+    throwSyntaxError(text);
+  }
+  if (exceedsDepth(value, MAX_NESTING_DEPTH)) {
+    throw new BackupError(TOO_COMPLEX);
+  }
+  return value;
+}
+
+/**
+ * Returns the 1-based line of the value at `path`, or of its closest ancestor when it is missing.
+ * `parseJson` must have accepted `text`.
+ */
+export function findLineNumber(text: string, path: JSONPath): number {
+  let lineNumber = 1;
+  // Returning false skips the callbacks for the value's children.
+  const visitValue = (lineIndex: number, valuePath: JSONPath): boolean => {
+    const isOnPath = valuePath.every((segment, index) => segment === path[index]);
+    if (isOnPath) {
+      lineNumber = lineIndex + 1;
+    }
+    return isOnPath;
+  };
+  visitJson(text, {
+    onObjectBegin: (_offset, _length, line, _column, getPath) => visitValue(line, getPath()),
+    onArrayBegin: (_offset, _length, line, _column, getPath) => visitValue(line, getPath()),
+    onLiteralValue: (_value, _offset, _length, line, _column, getPath) =>
+      visitValue(line, getPath()),
+  });
+  return lineNumber;
+}
