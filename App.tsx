@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ServicesContext, TodayContext } from './src/hooks/contexts';
 import { createQueryClient } from './src/hooks/queryClient';
 import { useCurrentDate } from './src/hooks/useCurrentDate';
+import { useTemporaryFileCleanup } from './src/hooks/useTemporaryFileCleanup';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { DatabaseProvider } from './src/screens/startup/DatabaseProvider';
 import { FailureScreen } from './src/screens/startup/FailureScreen';
@@ -31,6 +32,7 @@ function CrashFallback({ resetErrorBoundary }: FallbackProps): ReactElement {
 export function App({ services }: AppProps): ReactElement {
   const [queryClient] = useState(createQueryClient);
   const today = useCurrentDate(services.clock);
+  useTemporaryFileCleanup(services.files);
 
   return (
     <GestureHandlerRootView style={styles.root}>

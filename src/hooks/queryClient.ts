@@ -3,6 +3,7 @@ import { QueryClient } from '@tanstack/react-query';
 /** The prefix of every query over the user's records. A write to them invalidates all of these. */
 export const RECORDS_QUERY_KEY = ['records'] as const;
 export const SETTINGS_QUERY_KEY = ['settings'] as const;
+export const REPO_QUERY_KEY = ['repo'] as const;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({

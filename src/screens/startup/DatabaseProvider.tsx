@@ -2,7 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { NewerDatabaseError } from '../../db/migrations';
 import { RepoContext, SettingsContext, useServices } from '../../hooks/contexts';
-import { SETTINGS_QUERY_KEY } from '../../hooks/queryClient';
+import { REPO_QUERY_KEY, SETTINGS_QUERY_KEY } from '../../hooks/queryClient';
 import { FailureScreen } from './FailureScreen';
 import { StartupScreen } from './StartupScreen';
 
@@ -13,7 +13,7 @@ export interface DatabaseProviderProps {
 /** Opens the database and reads the settings, then renders `children` with both in context. */
 export function DatabaseProvider({ children }: DatabaseProviderProps): ReactElement {
   const services = useServices();
-  const repoQuery = useQuery({ queryKey: ['repo'], queryFn: () => services.openRepo() });
+  const repoQuery = useQuery({ queryKey: REPO_QUERY_KEY, queryFn: () => services.openRepo() });
   const repo = repoQuery.data;
   const settingsQuery = useQuery({
     queryKey: SETTINGS_QUERY_KEY,
