@@ -1,5 +1,4 @@
 import type { JSONPath } from 'jsonc-parser';
-import { formatInteger } from '../../utils/formatNumber';
 import { RECORD_NOUNS } from '../labels';
 import { COLLECTIONS } from '../records';
 import { BackupError } from './BackupError';
@@ -35,14 +34,14 @@ function describeField(path: JSONPath): string {
   if (collection === undefined || typeof index !== 'number') {
     return `“${path[path.length - 1]}”`;
   }
-  const record = `${RECORD_NOUNS[collection]} ${formatInteger(index + 1)}`;
+  const record = `${RECORD_NOUNS[collection]} ${index + 1}`;
   return field === undefined ? record : `“${field}” of ${record}`;
 }
 
 /** Returns the error that names the line of `issue` in `text`, its field and the expected value. */
 export function createFieldError(text: string, issue: FieldIssue): BackupError {
   const { path, expected, received } = issue;
-  const location = `Line ${formatInteger(findLineNumber(text, path))}, ${describeField(path)}`;
+  const location = `Line ${findLineNumber(text, path)}, ${describeField(path)}`;
   const detail = `${location}: expected ${expected}, but found ${describeValue(received)}.`;
 
   if (path[0] === 'app') {

@@ -3,11 +3,10 @@
  * times slower than `JSON.parse` on Hermes, so it runs only to locate an error.
  */
 import { visit, type JSONPath, type JSONVisitor } from 'jsonc-parser/lib/esm/main.js';
-import { formatInteger } from '../../utils/formatNumber';
 import { BackupError } from './BackupError';
 
 /** A backup has 3 levels. The rest leaves room for unknown keys. */
-export const MAX_NESTING_DEPTH = 32;
+const MAX_NESTING_DEPTH = 32;
 
 /**
  * Each of these characters makes a parser allocate, so their counts bound its memory. The limits
@@ -54,7 +53,7 @@ function throwSyntaxError(text: string): never {
     }
   };
   const title = 'This backup is damaged';
-  const advice = 'The file may be cut short or edited. Pick another copy.';
+  const remedy = 'The file may be cut short or edited. Pick another copy.';
   let lastKey: string | undefined;
 
   visitJson(text, {
@@ -65,11 +64,11 @@ function throwSyntaxError(text: string): never {
     },
     onError: (_code, _offset, _length, lineIndex) => {
       const field = lastKey === undefined ? '' : `, near ${formatExcerpt(lastKey)}`;
-      const message = `Line ${formatInteger(lineIndex + 1)}${field}: expected valid JSON. ${advice}`;
+      const message = `Line ${lineIndex + 1}${field}: expected valid JSON. ${remedy}`;
       throw new BackupError({ title, message });
     },
   });
-  throw new BackupError({ title, message: `It isn't valid JSON. ${advice}` });
+  throw new BackupError({ title, message: `It isn't valid JSON. ${remedy}` });
 }
 
 const EXCERPT_LENGTH = 40;
@@ -116,6 +115,9 @@ export function findLineNumber(text: string, path: JSONPath): number {
     onArrayBegin: (_offset, _length, line, _column, getPath) => visitValue(line, getPath()),
     onLiteralValue: (_value, _offset, _length, line, _column, getPath) =>
       visitValue(line, getPath()),
+    // The library resumes the callbacks after a skipped value only when these two are set.
+    onObjectEnd: () => {},
+    onArrayEnd: () => {},
   });
   return lineNumber;
 }
