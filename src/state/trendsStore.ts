@@ -2,12 +2,15 @@ import type { SeriesMeasure } from '../domain/series';
 import { DEFAULT_SELECTION, type RangeSelection } from '../domain/seriesRanges';
 import { createUiStore } from './createUiStore';
 
+export const HEALTH_METRICS = ['exerciseMin', 'activeEnergy'] as const;
+export type HealthMetric = (typeof HEALTH_METRICS)[number];
+
 interface TrendsState {
   selection: RangeSelection;
   /** The day number under the cursor that all charts share. */
   cursorDay: number | null;
   bodyMeasure: SeriesMeasure;
-  healthMetric: 'exerciseMin' | 'activeEnergy';
+  healthMetric: HealthMetric;
 }
 
 export const useTrendsStore = createUiStore<TrendsState>({

@@ -1,5 +1,6 @@
 /** What a `TimeChart` draws, in day numbers and values. It holds no pixels. */
 import type { DailyValue } from '../../domain/dailyValues';
+import { isLineDrawable } from '../../domain/series';
 import type { Domain } from './plot';
 import type { Tick } from './ticks';
 
@@ -60,4 +61,11 @@ export interface TimeChartModel {
     hasTimeLabels: boolean;
     hasBandLabels: boolean;
   };
+}
+
+/** A line chart needs a line of two points, and a bar chart one bar with a value. */
+export function isDrawable({ lines, bars }: TimeChartModel): boolean {
+  return lines.length > 0
+    ? lines.some(line => isLineDrawable(line.points))
+    : (bars?.bars.some(bar => bar.value !== null) ?? false);
 }

@@ -1,0 +1,111 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { LegendLabel } from '../../components/charts/LegendLabel';
+import type { Choice } from '../../components/choices';
+import { Figure } from '../../components/Figure';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { buildSeries, SERIES_LABELS, type SeriesMeasure } from '../../domain/series';
+import { useSettings } from '../../hooks/contexts';
+import { useTrendsStore } from '../../state/trendsStore';
+import { colors, spacing } from '../../theme';
+import { CardHeader } from './CardHeader';
+import { buildBodyChart } from './chartModels';
+import { DashedLineNote } from './ChartNote';
+import type { TrendsData } from './loadTrends';
+import { TrendChart } from './TrendChart';
+import {
+  describeChange,
+  describeCursor,
+  describeHealthValue,
+  describeRate,
+  MISSING_VALUE,
+  readSeries,
+} from './trendsText';
+
+const MEASURE_CHOICES: Choice<SeriesMeasure>[] = [
+  { value: 'bodyFatPct', label: SERIES_LABELS.bodyFatPct },
+  { value: 'weightKg', label: SERIES_LABELS.weightKg },
+  { value: 'waistCm', label: SERIES_LABELS.waistCm },
+  { value: 'leanMassKg', label: 'Lean', spokenLabel: SERIES_LABELS.leanMassKg },
+];
+
+function describeRequirement(measure: SeriesMeasure): string {
+  const inputs = measure === 'leanMassKg' ? 'weight and body fat' : SERIES_LABELS[measure];
+  return `A line needs ${inputs.toLowerCase()} on two days in this range.`;
+}
+
+export interface BodyCardProps {
+  data: TrendsData;
+}
+
+export function BodyCard({ data }: BodyCardProps): ReactElement {
+  const settings = useSettings();
+  const { cursorDay, bodyMeasure, healthMetric } = useTrendsStore();
+  const series = useMemo(
+    () => buildSeries(data.measurements, bodyMeasure, data.range, settings),
+    [data, bodyMeasure, settings],
+  );
+  const model = useMemo(
+    () => buildBodyChart(series, data, healthMetric),
+    [series, data, healthMetric],
+  );
+  const readout = readSeries(series, data, cursorDay);
+  const changeText = describeChange(series, readout, data.today);
+  const rateText = describeRate(series);
+
+  return (
+    <Card style={styles.card}>
+      <CardHeader
+        title={SERIES_LABELS[bodyMeasure]}
+        caption={describeCursor(cursorDay, data.today)}
+        hasCursor={cursorDay !== null}
+      />
+      <View>
+        {readout ? (
+          <Figure
+            value={readout.value}
+            unit={readout.date ? `${series.unit} · ${readout.date}` : series.unit}
+          />
+        ) : (
+          <Figure value={MISSING_VALUE} color={colors.textTertiary} />
+        )}
+        {changeText !== null && (
+          <AppText variant="caption" color={colors.textSecondary}>
+            {changeText}
+          </AppText>
+        )}
+        {rateText !== null && (
+          <AppText variant="caption" color={colors.textTertiary}>
+            {rateText}
+          </AppText>
+        )}
+        {model.bars && series.change !== null && (
+          <LegendLabel
+            color={colors.seriesHealth}
+            label={describeHealthValue(data, healthMetric, cursorDay)}
+          />
+        )}
+      </View>
+      <TrendChart
+        model={model}
+        plotHeight={110}
+        cursorDay={cursorDay}
+        requirement={describeRequirement(bodyMeasure)}
+      />
+      <DashedLineNote seriesList={[series]} />
+      <SegmentedControl
+        label="Body measure"
+        choices={MEASURE_CHOICES}
+        value={bodyMeasure}
+        onChange={measure => useTrendsStore.setState({ bodyMeasure: measure })}
+        isInset
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+});

@@ -1,0 +1,94 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { LegendLabel } from '../../components/charts/LegendLabel';
+import { SERIES_COLORS } from '../../components/charts/seriesLines';
+import { Figure } from '../../components/Figure';
+import { buildRecomposition, SERIES_LABELS, type Series } from '../../domain/series';
+import { useSettings } from '../../hooks/contexts';
+import { useTrendsStore } from '../../state/trendsStore';
+import { colors, spacing } from '../../theme';
+import { CardHeader } from './CardHeader';
+import { buildRecompositionChart } from './chartModels';
+import { DashedLineNote } from './ChartNote';
+import { HealthControls } from './HealthControls';
+import type { TrendsData } from './loadTrends';
+import { TrendChart } from './TrendChart';
+import { describeCursor, describeRate, MISSING_VALUE, readSeries } from './trendsText';
+
+interface SeriesFiguresProps {
+  series: Series;
+  data: TrendsData;
+  cursorDay: number | null;
+}
+
+function SeriesFigures({ series, data, cursorDay }: SeriesFiguresProps): ReactElement {
+  const readout = readSeries(series, data, cursorDay);
+  const valueText = readout ? `${readout.value} ${series.unit}` : 'No readings';
+  const rateText = describeRate(series);
+  return (
+    <View style={styles.figures}>
+      <LegendLabel color={SERIES_COLORS[series.measure]} label={SERIES_LABELS[series.measure]} />
+      {readout?.change ? (
+        <Figure value={readout.change} unit={series.unit} />
+      ) : (
+        <Figure value={MISSING_VALUE} color={colors.textTertiary} />
+      )}
+      <AppText variant="caption" color={colors.textSecondary}>
+        {readout?.date ? `${valueText} · ${readout.date}` : valueText}
+      </AppText>
+      {rateText !== null && (
+        <AppText variant="caption" color={colors.textTertiary}>
+          {rateText}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+export interface RecompositionCardProps {
+  data: TrendsData;
+}
+
+export function RecompositionCard({ data }: RecompositionCardProps): ReactElement {
+  const settings = useSettings();
+  const { cursorDay, healthMetric } = useTrendsStore();
+  const recomposition = useMemo(
+    () => buildRecomposition(data.measurements, data.range, settings),
+    [data, settings],
+  );
+  const model = useMemo(
+    () => buildRecompositionChart(recomposition, data, healthMetric),
+    [recomposition, data, healthMetric],
+  );
+  const { waist, weight } = recomposition;
+
+  return (
+    <Card style={styles.card}>
+      <CardHeader
+        title="Recomposition"
+        caption={describeCursor(cursorDay, data.today)}
+        hasCursor={cursorDay !== null}
+      />
+      <View style={styles.columns}>
+        <SeriesFigures series={waist} data={data} cursorDay={cursorDay} />
+        <SeriesFigures series={weight} data={data} cursorDay={cursorDay} />
+      </View>
+      <TrendChart
+        model={model}
+        plotHeight={170}
+        cursorDay={cursorDay}
+        requirement="A line needs waist or weight on two days in this range."
+      />
+      <DashedLineNote seriesList={[waist, weight]} />
+      <HealthControls data={data} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  columns: { flexDirection: 'row', gap: spacing.sm },
+  figures: { flex: 1 },
+});
