@@ -7,27 +7,48 @@ export interface DailyValue {
   value: number;
 }
 
+export function sortByDate(measurements: readonly Measurement[]): Measurement[] {
+  return [...measurements].sort((first, second) =>
+    first.date < second.date ? -1 : Number(first.date > second.date),
+  );
+}
+
+/** Calls `visit` with the mean of each day that has a reading. The input must be in date order. */
+export function visitDailyMeans(
+  sortedMeasurements: readonly Measurement[],
+  measure: Measure,
+  visit: (mean: number, date: IsoDate) => void,
+): void {
+  let date = '';
+  let total = 0;
+  let count = 0;
+  for (const measurement of sortedMeasurements) {
+    const reading = measurement[measure];
+    if (reading === null) {
+      continue;
+    }
+    if (count > 0 && measurement.date !== date) {
+      visit(total / count, date);
+      total = 0;
+      count = 0;
+    }
+    date = measurement.date;
+    total += reading;
+    count += 1;
+  }
+  if (count > 0) {
+    visit(total / count, date);
+  }
+}
+
 /** Returns the mean of each day's readings, in date order. A day without a reading is omitted. */
 export function computeDailyValues(
   measurements: readonly Measurement[],
   measure: Measure,
 ): DailyValue[] {
-  const totals = new Map<IsoDate, { sum: number; count: number }>();
-  measurements.forEach(measurement => {
-    const reading = measurement[measure];
-    if (reading === null) {
-      return;
-    }
-    const total = totals.get(measurement.date);
-    totals.set(measurement.date, {
-      sum: (total?.sum ?? 0) + reading,
-      count: (total?.count ?? 0) + 1,
-    });
-  });
-
   const dailyValues: DailyValue[] = [];
-  totals.forEach(({ sum, count }, date) => {
-    dailyValues.push({ dayNumber: toDayNumber(date), value: sum / count });
+  visitDailyMeans(sortByDate(measurements), measure, (value, date) => {
+    dailyValues.push({ dayNumber: toDayNumber(date), value });
   });
-  return dailyValues.sort((first, second) => first.dayNumber - second.dayNumber);
+  return dailyValues;
 }

@@ -9,9 +9,16 @@ import {
   type IsoDate,
 } from '../utils/dates';
 import { getTimestampDate, type Timestamp } from '../utils/timestamps';
-import { computeDailyValues } from './dailyValues';
+import { sortByDate, visitDailyMeans } from './dailyValues';
 import type { Measure } from './measures';
-import type { EntryCollection, HealthDaily, Meal, RecordSet, Workout } from './records';
+import type {
+  EntryCollection,
+  HealthDaily,
+  Meal,
+  Measurement,
+  RecordSet,
+  Workout,
+} from './records';
 
 /** The figures of one week, Monday to Sunday, in stored units. Null means unknown, never zero. */
 export interface Week {
@@ -53,49 +60,34 @@ export function getWeeksSourceRange({ from, to }: DateRange): DateRange {
 
 /** Returns one element per calendar week of `range`, oldest first, including weeks without data. */
 export function computeWeeks({ range, records, healthDays, firstWorkoutDate }: WeeksInput): Week[] {
-  const sourceRange = getWeeksSourceRange(range);
-  const firstMonday = toDayNumber(sourceRange.from);
-  const mondays = createRange(firstMonday, toDayNumber(sourceRange.to), DAYS_PER_WEEK);
+  const { from, to } = getWeeksSourceRange(range);
+  const weekStarts = createRange(toDayNumber(from), toDayNumber(to), DAYS_PER_WEEK).map(
+    fromDayNumber,
+  );
   const firstWorkoutWeekStart = firstWorkoutDate === null ? null : getWeekStart(firstWorkoutDate);
+  const measurementsByWeek = groupByWeek(sortByDate(records.measurements), 'date', weekStarts);
+  const mealsByWeek = groupByWeek(records.meals, 'timestamp', weekStarts);
+  const workoutsByWeek = groupByWeek(records.workouts, 'timestamp', weekStarts);
+  const moodsByWeek = groupByWeek(records.moods, 'date', weekStarts);
+  const healthDaysByWeek = groupByWeek(healthDays, 'date', weekStarts);
 
-  function groupByWeek<T>(items: readonly T[], getDayNumber: (item: T) => number): T[][] {
-    const groups = mondays.map((): T[] => []);
-    items.forEach(item => {
-      groups[Math.floor((getDayNumber(item) - firstMonday) / DAYS_PER_WEEK)]?.push(item);
-    });
-    return groups;
-  }
-
-  function averageByWeek(measure: Measure): (number | null)[] {
-    return groupByWeek(computeDailyValues(records.measurements, measure), day => day.dayNumber).map(
-      days => mean(days, day => day.value) ?? null,
-    );
-  }
-
-  const mealsByWeek = groupByWeek(records.meals, getTimestampDayNumber);
-  const workoutsByWeek = groupByWeek(records.workouts, getTimestampDayNumber);
-  const moodsByWeek = groupByWeek(records.moods, mood => toDayNumber(mood.date));
-  const healthDaysByWeek = groupByWeek(healthDays, day => toDayNumber(day.date));
-  const waistAverages = averageByWeek('waistCm');
-  const weightAverages = averageByWeek('weightKg');
-  const bodyFatAverages = averageByWeek('bodyFatPct');
-
-  const weeks = mondays.map((monday, index): Week => {
-    const weekStart = fromDayNumber(monday);
+  const weeks: Week[] = [];
+  weekStarts.forEach((weekStart, index) => {
+    const measurements = measurementsByWeek[index] ?? [];
     const meals = mealsByWeek[index] ?? [];
     const workouts = workoutsByWeek[index] ?? [];
     const moods = moodsByWeek[index] ?? [];
     const days = healthDaysByWeek[index] ?? [];
-    const waistCm = waistAverages[index] ?? null;
-    const weightKg = weightAverages[index] ?? null;
-    const bodyFatPct = bodyFatAverages[index] ?? null;
 
-    const hasMeasurement = (waistCm ?? weightKg ?? bodyFatPct) !== null;
-    const hasEntry = hasMeasurement || meals.length + workouts.length + moods.length > 0;
+    const hasEntry = measurements.length + meals.length + workouts.length + moods.length > 0;
     const areWorkoutsKnown =
       hasEntry && firstWorkoutWeekStart !== null && weekStart >= firstWorkoutWeekStart;
+    const waistCm = averageDailyMeans(measurements, 'waistCm');
+    const weightKg = averageDailyMeans(measurements, 'weightKg');
+    const bodyFatPct = averageDailyMeans(measurements, 'bodyFatPct');
+    const previousWeek = weeks[index - 1];
 
-    return {
+    weeks.push({
       weekStart,
       adherencePct: computeAdherencePct(meals),
       workoutCount: areWorkoutsKnown ? workouts.length : null,
@@ -105,19 +97,55 @@ export function computeWeeks({ range, records, healthDays, firstWorkoutDate }: W
       exerciseMin: sumKnownValues(days.map(day => day.exerciseMin)),
       activeEnergy: sumKnownValues(days.map(day => day.activeEnergyKcal)),
       waistCm,
-      waistDelta: computeDelta(waistCm, waistAverages[index - 1] ?? null),
+      waistDelta: computeDelta(waistCm, previousWeek?.waistCm),
       weightKg,
-      weightDelta: computeDelta(weightKg, weightAverages[index - 1] ?? null),
+      weightDelta: computeDelta(weightKg, previousWeek?.weightKg),
       bodyFatPct,
-      bodyFatDelta: computeDelta(bodyFatPct, bodyFatAverages[index - 1] ?? null),
-    };
+      bodyFatDelta: computeDelta(bodyFatPct, previousWeek?.bodyFatPct),
+    });
   });
   // The first element precedes `range`, and only provides the baseline of the first deltas.
   return weeks.slice(1);
 }
 
-function getTimestampDayNumber(record: { timestamp: Timestamp }): number {
-  return toDayNumber(getTimestampDate(record.timestamp));
+/**
+ * Returns the items of each of the consecutive `weekStarts`, and drops the others. Parsing a date is
+ * the main cost, so it is skipped for an item in the same week as the one before it.
+ */
+function groupByWeek<Field extends string, Item extends Record<Field, IsoDate | Timestamp>>(
+  items: readonly Item[],
+  dateField: Field,
+  weekStarts: readonly IsoDate[],
+): Item[][] {
+  const groups = weekStarts.map((): Item[] => []);
+  const firstMonday = toDayNumber(weekStarts[0] ?? '');
+  let group: Item[] | undefined;
+  let weekStart = '';
+  let nextWeekStart = '';
+  for (const item of items) {
+    const text = item[dateField];
+    if (text >= nextWeekStart || text < weekStart) {
+      const index = Math.floor((toDayNumber(getTimestampDate(text)) - firstMonday) / DAYS_PER_WEEK);
+      group = groups[index];
+      weekStart = weekStarts[index] ?? '';
+      nextWeekStart = weekStarts[index + 1] ?? '';
+    }
+    group?.push(item);
+  }
+  return groups;
+}
+
+function averageDailyMeans(
+  sortedMeasurements: readonly Measurement[],
+  measure: Measure,
+): number | null {
+  let total = 0;
+  let dayCount = 0;
+  visitDailyMeans(sortedMeasurements, measure, dailyMean => {
+    total += dailyMean;
+    dayCount += 1;
+  });
+  return dayCount === 0 ? null : total / dayCount;
 }
 
 function computeAdherencePct(meals: readonly Meal[]): number | null {
@@ -135,6 +163,9 @@ function sumKnownValues(values: readonly (number | null)[]): number | null {
   return values.some(value => value !== null) ? sum(values) : null;
 }
 
-function computeDelta(average: number | null, previousAverage: number | null): number | null {
+function computeDelta(
+  average: number | null,
+  previousAverage: number | null = null,
+): number | null {
   return average === null || previousAverage === null ? null : average - previousAverage;
 }
