@@ -54,7 +54,7 @@ const WEEKLY_WORKOUTS: ({ type: WorkoutType; note: string } | null)[] = [
 
 const MEAL_NOTES = { onPlan: 'Chicken and rice', offPlan: 'Out with friends' };
 
-function toRating(value: number): Rating {
+export function toRating(value: number): Rating {
   return Math.min(5, Math.max(1, Math.round(value))) as Rating;
 }
 
