@@ -15,7 +15,7 @@ const UNTRANSPILED_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
-  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev', '<rootDir>/scripts'],
   testMatch: ['**/*.test.{ts,tsx}'],
   testEnvironment: '<rootDir>/test/environment.js',
   testTimeout: 60_000,
