@@ -49,7 +49,7 @@ export function useHealthSync(): void {
   const writeChanges = useWriteChanges();
   const { healthOverlay } = useSettings();
   // An import or a backdated entry can move this date, which restarts the sync.
-  const { data: firstEntryDate } = useQuery({
+  const { data: firstEntryDate = null, isLoading } = useQuery({
     queryKey: [...RECORDS_QUERY_KEY, 'firstEntryDate'],
     queryFn: () => findEarliestDate(repo),
     enabled: healthOverlay,
@@ -64,19 +64,22 @@ export function useHealthSync(): void {
       useHealthStore.setState({ accessProblem });
       if (healthOverlay && accessProblem !== null) {
         await writeChanges({ settings: { healthOverlay: false } });
-      } else if (healthOverlay && firstEntryDate !== undefined) {
+      } else if (healthOverlay) {
         const onCacheChange = (): Promise<void> => invalidateRecordsQueries(queryClient);
         await syncHealthCache({ repo, services, firstEntryDate, signal, onCacheChange });
       }
     }
 
+    if (isLoading) {
+      return;
+    }
     return runOnEachForeground(async signal => {
       // A failure counts as no new data: the cache stays, and the next foreground tries again.
       await refreshCache(signal).catch(() => {});
       const coverage = await services.preferences.get('healthCoverage').catch(() => null);
-      if (healthOverlay && firstEntryDate !== undefined && !signal.aborted) {
+      if (healthOverlay && !signal.aborted) {
         useHealthStore.setState({ hasData: Boolean(coverage?.knownMetrics.length) });
       }
     });
-  }, [repo, services, queryClient, writeChanges, healthOverlay, firstEntryDate]);
+  }, [repo, services, queryClient, writeChanges, healthOverlay, firstEntryDate, isLoading]);
 }

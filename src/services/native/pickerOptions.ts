@@ -28,11 +28,7 @@ export function createPickerOptions(props: DateFieldProps): PickerOptions {
     value: toLocalInstant(value, '12:00'),
     // At UTC, midnight on this date is timestamp 0, which the iOS picker reads as no minimum.
     minimumDate: toLocalInstant(EARLIEST_DATE, '00:01'),
-    // Travel can put an entry past `maximumDate`, and the picker would then show another day.
-    maximumDate:
-      maximumDate === undefined
-        ? undefined
-        : toLocalInstant(value > maximumDate ? value : maximumDate, '23:59'),
+    maximumDate: maximumDate === undefined ? undefined : toLocalInstant(maximumDate, '23:59'),
     onValueChange: (_event, instant) => onChange(toLocalDate(instant)),
   };
 }
