@@ -19,6 +19,8 @@ export const colors = {
   textTertiary: '#969BA2',
   textError: '#F0817C',
   textWarning: '#F0B830',
+  /** `seriesHealth`, lightened to the contrast that text needs. */
+  textHealth: '#8FB0CC',
   textOnBrand: '#13201A',
 
   seriesWaist: '#8DC28A',

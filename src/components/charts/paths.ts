@@ -1,4 +1,4 @@
-/** Builds the SVG path data of time charts. */
+/** Builds the SVG path data of charts. */
 import { scaleLinear } from 'd3-scale';
 import { area } from 'd3-shape';
 import type { DailyValue } from '../../domain/dailyValues';
@@ -82,9 +82,13 @@ export function buildAreaBetweenPath(first: readonly Pixel[], second: readonly P
   return area<number>(x => x, createInterpolator(first), createInterpolator(second))(columns) ?? '';
 }
 
-/** Returns one very short segment per value. A round line cap turns each into a dot. */
+/** Returns one very short segment per pixel. A round line cap turns each into a dot. */
+export function buildPixelDotsPath(pixels: readonly Pixel[]): string {
+  return pixels.map(pixel => `M${formatPixel(pixel)}h.1`).join('');
+}
+
 export function buildDotsPath(values: readonly DailyValue[], plot: Plot): string {
-  return values
-    .map(({ dayNumber, value }) => `M${formatPixel({ x: plot.x(dayNumber), y: plot.y(value) })}h.1`)
-    .join('');
+  return buildPixelDotsPath(
+    values.map(({ dayNumber, value }) => ({ x: plot.x(dayNumber), y: plot.y(value) })),
+  );
 }
