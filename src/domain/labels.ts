@@ -11,6 +11,14 @@ export const RECORD_NOUNS: Record<Collection, string> = {
   phases: 'phase',
 };
 
+export const COLLECTION_LABELS: Record<Collection, string> = {
+  measurements: 'Measurements',
+  meals: 'Meals',
+  workouts: 'Workouts',
+  moods: 'Moods',
+  phases: 'Phases',
+};
+
 export const MEAL_SLOT_LABELS: Record<MealSlot, string> = {
   breakfast: 'Breakfast',
   lunch: 'Lunch',

@@ -1,4 +1,4 @@
-import { addDays, type IsoDate } from './dates';
+import { addDays, type DateRange, type IsoDate } from './dates';
 import type { IsoTime } from './timestamps';
 
 const DATE_STYLES = {
@@ -61,6 +61,12 @@ export function formatRelativeDate(date: IsoDate, today: IsoDate, style: StyleWi
     return 'Today';
   }
   return date === addDays(today, -1) ? 'Yesterday' : formatNearbyDate(date, today, style);
+}
+
+/** Formats both ends with their years, or one date when they are equal. */
+export function formatDateRange({ from, to }: DateRange): string {
+  const toText = formatDate(to, 'dayMonthYear');
+  return from === to ? toText : `${formatDate(from, 'dayMonthYear')} – ${toText}`;
 }
 
 export function formatTime(time: IsoTime): string {
