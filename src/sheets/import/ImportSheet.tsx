@@ -5,6 +5,7 @@ import { useTask } from '../../hooks/useTask';
 import type { PickedFile } from '../../services/FileTransfer';
 import { SheetLayout } from '../SheetLayout';
 import { BackupImportSheet } from './backup/BackupImportSheet';
+import { CsvImportSheet } from './csv/CsvImportSheet';
 import { readPickedFile } from './readPickedFile';
 import { RefusedFileSheet } from './RefusedFileSheet';
 
@@ -27,7 +28,7 @@ export function ImportSheet({ file }: ImportSheetProps): ReactElement {
     case 'json':
       return <BackupImportSheet fileName={file.name} text={content.text} />;
     case 'csv':
-      return <RefusedFileSheet fileName={file.name} refusal={FILE_REFUSALS.unreadable} />;
+      return <CsvImportSheet fileName={file.name} text={content.text} />;
     default:
       return <RefusedFileSheet fileName={file.name} refusal={FILE_REFUSALS[content.kind]} />;
   }

@@ -1,0 +1,96 @@
+/** Each function rewrites one special structure as a plain table, and returns any other unchanged. */
+import { parseHeader, type ColumnRole } from './columnNames';
+import { isDateCell } from './dateCells';
+import { isTextRow } from './sections';
+import { countFilledCells, getCell, listDistinctCells, type Row } from './table';
+
+export interface Grid {
+  headers: string[];
+  rows: Row[];
+  isPivoted: boolean;
+}
+
+/** Bounds the work and the column picker for a file that is not really a table. */
+export const MAX_COLUMN_COUNT = 200;
+
+const UNIT_COMMENT_PATTERN = /^\W*units?\W+([a-z]+)/i;
+const TIME_OF_DAY_PATTERN = /^\d\d?[:.]\d\d(:\d\d)?\D*$/;
+
+function findColumnIndex(grid: Grid, role: ColumnRole): number | undefined {
+  const index = grid.headers.findIndex(header => parseHeader(header).role === role);
+  return index === -1 ? undefined : index;
+}
+
+/** Libra names the weight unit in a comment above the header: `#Units: lbs`. */
+export function applyUnitComment(grid: Grid, commentRows: readonly Row[]): Grid {
+  const [unit] = commentRows.flatMap(
+    row => UNIT_COMMENT_PATTERN.exec(row.cells.join(' '))?.[1] ?? [],
+  );
+  const weightIndex = findColumnIndex(grid, 'weight');
+  const headers = grid.headers.map((header, index) =>
+    unit !== undefined && index === weightIndex ? `${header} (${unit})` : header,
+  );
+  return { ...grid, headers };
+}
+
+/** A spreadsheet can name its units in a row of their own, under the header. */
+export function mergeUnitRow(grid: Grid): Grid {
+  const [firstRow] = grid.rows;
+  const units = firstRow && isTextRow(firstRow) ? firstRow.cells.map(parseHeader) : [];
+  if (!units.some(({ unit }) => unit !== null)) {
+    return grid;
+  }
+  const headers = grid.headers.map((header, index) => {
+    const unit = units[index]?.unit;
+    return unit && unit !== parseHeader(header).unit ? `${header} (${unit})` : header;
+  });
+  return { ...grid, headers, rows: grid.rows.slice(1) };
+}
+
+/** Garmin writes a date on a line of its own, and only a time on the rows below it. */
+export function fillDateLines(grid: Grid): Grid {
+  const [firstRow, secondRow] = grid.rows;
+  const dateIndex = firstRow?.cells.findIndex(isDateCell);
+  if (dateIndex === undefined || secondRow === undefined) {
+    return grid;
+  }
+  const hasTimeOnly = (row: Row): boolean => TIME_OF_DAY_PATTERN.test(getCell(row, dateIndex));
+  if (!hasTimeOnly(secondRow)) {
+    return grid;
+  }
+  let date = '';
+  const rows = grid.rows.flatMap(row => {
+    if (hasTimeOnly(row)) {
+      const cells = row.cells.map((cell, index) => (index === dateIndex ? date : cell));
+      return { line: row.line, cells };
+    }
+    date = getCell(row, dateIndex);
+    return countFilledCells(row) > 1 ? row : [];
+  });
+  return { ...grid, rows };
+}
+
+/** FitNotes and Apple Health write a measure's name and value on each row. Each name becomes a column. */
+export function pivotMeasureRows(grid: Grid): Grid {
+  const nameIndex = findColumnIndex(grid, 'measureName');
+  const valueIndex = findColumnIndex(grid, 'value');
+  if (nameIndex === undefined || valueIndex === undefined) {
+    return grid;
+  }
+  const unitIndex = findColumnIndex(grid, 'unit');
+  const keptIndexes = grid.headers
+    .map((_, index) => index)
+    .filter(index => index !== nameIndex && index !== valueIndex && index !== unitIndex);
+  const names = listDistinctCells(grid.rows, nameIndex).slice(0, MAX_COLUMN_COUNT);
+
+  const rows = grid.rows.map(row => {
+    const rowName = getCell(row, nameIndex);
+    const value = getCell(row, valueIndex);
+    const quantity = value === '' ? '' : `${value} ${getCell(row, unitIndex)}`;
+    const keptCells = keptIndexes.map(index => getCell(row, index));
+    const cells = keptCells.concat(names.map(name => (name === rowName ? quantity : '')));
+    return { line: row.line, cells };
+  });
+  const headers = keptIndexes.map(index => grid.headers[index] ?? '').concat(names);
+  return { headers, rows, isPivoted: true };
+}
