@@ -24,3 +24,24 @@ export async function enterText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await waitUntilSettled();
 }
+
+/** Taps the measurement sheet's keypad, one key for each character of `text`. */
+export async function typeOnKeypad(text: string) {
+  for (const character of text) {
+    const name = character === '.' ? 'Decimal point' : character;
+    fireEvent.press(screen.getByRole('button', { name }));
+  }
+  await waitUntilSettled();
+}
+
+/** Opens the date panel of an entry sheet and sets the day. */
+export async function chooseEntryDate(date: string) {
+  await pressButton(/change date/);
+  await enterText('Date', date);
+}
+
+export async function logWeight(text: string) {
+  await pressButton('Log measurement');
+  await enterText('Weight', text);
+  await pressButton('Save');
+}

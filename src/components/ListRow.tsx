@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.md + 2,
-    paddingVertical: spacing.sm + 2,
+    paddingVertical: spacing.sm,
   },
   text: { flex: 1 },
 });

@@ -62,8 +62,8 @@ export function Screen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.screenBackground },
-  content: { gap: spacing.md - 2, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.md },
-  scrollContent: { paddingBottom: spacing.lg },
+  content: { gap: spacing.md - 2, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm },
+  scrollContent: { paddingBottom: spacing.md },
   fixedContent: { flex: 1 },
   header: {
     minHeight: MIN_TOUCH_SIZE,

@@ -10,7 +10,7 @@ import { useToday } from '../../hooks/contexts';
 import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 import { describeChip } from './describeChip';
 
-const SPARKLINE_HEIGHT = 32;
+const SPARKLINE_HEIGHT = 26;
 /** Each character that fits a chip at the larger size needs this much window width. */
 const WINDOW_WIDTH_PER_CHARACTER = 88;
 

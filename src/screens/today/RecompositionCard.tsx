@@ -15,7 +15,7 @@ import { describeSeries, formatChange, NEED_MORE_DATA_MESSAGE } from '../../doma
 import { resetTrendsRange } from '../../state/trendsStore';
 import { colors, spacing } from '../../theme';
 
-const CHART_HEIGHT = 84;
+const CHART_HEIGHT = 76;
 
 export interface RecompositionCardProps {
   recomposition: Recomposition;

@@ -24,7 +24,8 @@ export function NoteField({ value, ...fieldProps }: NoteFieldProps): ReactElemen
         multiline
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
-        style={[styles.input, isLong && styles.longInput]}
+        numberOfLines={isLong ? 4 : 1}
+        style={styles.input}
         {...fieldProps}
       />
       {value !== '' && (
@@ -42,6 +43,5 @@ export function NoteField({ value, ...fieldProps }: NoteFieldProps): ReactElemen
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  input: { paddingTop: spacing.md + 1, textAlignVertical: 'top' },
-  longInput: { height: 104 },
+  input: { paddingTop: spacing.md + 2, textAlignVertical: 'top' },
 });

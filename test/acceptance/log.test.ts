@@ -1,0 +1,153 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { addDays } from '../../src/utils/dates';
+import { enterText, openTab, pressButton, selectChoice } from '../actions';
+import { buildMeal, buildMeasurement, buildMood, buildWorkout, TODAY } from '../builders';
+import { advanceTime, renderApp, waitUntilSettled } from '../renderApp';
+
+async function renderLog(records) {
+  const app = await renderApp({ records });
+  await openTab('Log');
+  return app;
+}
+
+async function deleteEntry(name) {
+  await pressButton(name);
+  await pressButton('Delete');
+}
+
+function getListedKeys() {
+  return screen.getByTestId('log-list').props.data.map(item => item.key);
+}
+
+test('an empty Log says "Nothing logged."', async () => {
+  await renderLog({});
+
+  expect(screen.getByText('Nothing logged.')).toBeOnTheScreen();
+});
+
+test('a filter lists only its kind', async () => {
+  await renderLog({ meals: [buildMeal()], workouts: [buildWorkout()] });
+
+  await selectChoice('Workouts');
+
+  expect(screen.getByText('Strength · 60 min')).toBeOnTheScreen();
+  expect(screen.queryByText('On plan')).toBeNull();
+});
+
+test('Jump to date starts the list on that day', async () => {
+  const older = buildMeasurement({ date: '2025-05-01', weightKg: 90 });
+  await renderLog({ measurements: [older, buildMeasurement({ weightKg: 82 })] });
+
+  await pressButton('Jump to date');
+  await enterText('Date', '2025-05-01');
+  await pressButton('Show entries');
+
+  expect(screen.getByText('90.0 kg')).toBeOnTheScreen();
+  expect(screen.queryByText('82.0 kg')).toBeNull();
+});
+
+test('pages list every day once', async () => {
+  const dates = Array.from({ length: 30 }, (_, index) => addDays(TODAY, -3 * index));
+  await renderLog({ moods: dates.map(date => buildMood({ date })) });
+
+  fireEvent(screen.getByTestId('log-list'), 'endReached');
+  await waitUntilSettled();
+
+  expect(getListedKeys().filter(key => !key.startsWith('moods/'))).toEqual(dates);
+});
+
+test('acceptance check 10: Undo restores a meal as it was edited', async () => {
+  await renderLog({ meals: [buildMeal({ onPlan: true })] });
+
+  await pressButton(/On plan/);
+  await pressButton('Off plan');
+  await deleteEntry(/Off plan/);
+  expect(screen.getByText('Nothing logged.')).toBeOnTheScreen();
+  await pressButton('Undo');
+
+  expect(screen.getByText('Off plan')).toBeOnTheScreen();
+});
+
+test('Delete is written at once', async () => {
+  const { repo } = await renderLog({ meals: [buildMeal()] });
+
+  await deleteEntry(/On plan/);
+
+  expect(await repo.listRecords('meals')).toEqual([]);
+});
+
+test('a swipe reveals Delete', async () => {
+  const meal = buildMeal();
+  const { repo } = await renderLog({ meals: [meal] });
+
+  fireGestureHandler(getByGestureTestId(`swipe-${meal.id}`), [
+    { state: State.BEGAN, translationX: 0 },
+    { state: State.ACTIVE, translationX: -40 },
+    { translationX: -120 },
+    { state: State.END, translationX: -120 },
+  ]);
+  await waitUntilSettled();
+  await pressButton('Delete');
+
+  expect(await repo.listRecords('meals')).toEqual([]);
+});
+
+test('the accessibility action deletes an entry', async () => {
+  const { repo } = await renderLog({ meals: [buildMeal()] });
+
+  fireEvent(screen.getByRole('button', { name: /On plan/ }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  });
+  await waitUntilSettled();
+
+  expect(await repo.listRecords('meals')).toEqual([]);
+});
+
+test('Undo restores every record deleted within five seconds, unchanged', async () => {
+  const [meal, workout] = [buildMeal({ note: 'Oats' }), buildWorkout()];
+  const { repo } = await renderLog({ meals: [meal], workouts: [workout] });
+
+  await deleteEntry(/On plan/);
+  await deleteEntry(/Strength/);
+  await pressButton('Undo');
+
+  expect(await repo.listRecords('meals')).toEqual([meal]);
+  expect(await repo.listRecords('workouts')).toEqual([workout]);
+});
+
+test('Undo is offered for five seconds', async () => {
+  await renderLog({ meals: [buildMeal()] });
+  await deleteEntry(/On plan/);
+
+  await advanceTime(4400);
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  await advanceTime(600);
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('Undo leaves a deletion whose five seconds have passed', async () => {
+  const { repo } = await renderLog({ meals: [buildMeal()], workouts: [buildWorkout()] });
+  await deleteEntry(/On plan/);
+  await advanceTime(5000);
+
+  await deleteEntry(/Strength/);
+  await pressButton('Undo');
+
+  expect(await repo.listRecords('meals')).toEqual([]);
+});
+
+test('Undo keeps a mood that was saved for the same day since the deletion', async () => {
+  const { repo } = await renderLog({ moods: [buildMood({ score: 3 })] });
+  await deleteEntry(/Okay/);
+  await openTab('Today');
+  await pressButton('Log mood');
+  await selectChoice('Great');
+  await pressButton('Save');
+
+  await pressButton('Undo');
+
+  expect(screen.getByText('That day has a newer mood.')).toBeOnTheScreen();
+  expect(await repo.listRecords('moods')).toMatchObject([{ score: 5 }]);
+});
