@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '../../components/AppText';
@@ -22,7 +22,7 @@ export interface LogEntryRowProps {
   onDelete: (entry: Entry) => void;
 }
 
-export const LogEntryRow = memo(function LogEntryRow({
+function SwipeableEntry({
   entry,
   isFirstOfDay,
   isLastOfDay,
@@ -30,6 +30,9 @@ export const LogEntryRow = memo(function LogEntryRow({
   onDelete,
 }: LogEntryRowProps): ReactElement {
   const [isSwiped, setIsSwiped] = useState(false);
+  // Swipeable rebuilds its gesture when a callback changes, which must not happen during a drag.
+  const revealDelete = useCallback(() => setIsSwiped(true), []);
+  const hideDelete = useCallback(() => setIsSwiped(false), []);
   const { record } = entry;
   const time = 'timestamp' in record ? formatTime(getTimestampTime(record.timestamp)) : null;
 
@@ -51,11 +54,10 @@ export const LogEntryRow = memo(function LogEntryRow({
   return (
     <View style={[styles.frame, isFirstOfDay && styles.first, isLastOfDay && styles.last]}>
       <Swipeable
-        testID={`swipe-${record.id}`}
         overshootRight={false}
         renderRightActions={renderDeleteAction}
-        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-        onSwipeableClose={() => setIsSwiped(false)}
+        onSwipeableOpenStartDrag={revealDelete}
+        onSwipeableClose={hideDelete}
         childrenContainerStyle={styles.row}
       >
         <ListRow
@@ -82,7 +84,9 @@ export const LogEntryRow = memo(function LogEntryRow({
       </Swipeable>
     </View>
   );
-});
+}
+
+export const LogEntryRow = memo(SwipeableEntry);
 
 const styles = StyleSheet.create({
   frame: {

@@ -62,7 +62,6 @@ export function LogList({ items, onEndReached }: LogListProps): ReactElement {
 
   return (
     <FlashList
-      testID="log-list"
       data={items}
       renderItem={renderItem}
       keyExtractor={item => item.key}
