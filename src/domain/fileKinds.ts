@@ -22,8 +22,8 @@ export const FILE_REFUSALS = {
   },
   empty: { title: 'This file is empty', message: `Export it again, or pick ${EXPECTED_FILES}.` },
   workbook: {
-    title: 'This is a spreadsheet workbook',
-    message: 'Open it in Excel, Numbers or Sheets, save it as CSV, and pick that file.',
+    title: 'This is an Excel or other office file',
+    message: 'Open it in your spreadsheet app, save it as CSV, and pick that file.',
   },
   archive: {
     title: 'This is a zipped file',
@@ -51,7 +51,10 @@ const SAMPLE_LENGTH = 8192;
 /* eslint-disable no-control-regex -- File signatures contain control characters. */
 /** The first match decides. A byte that is not valid UTF-8 has been decoded to U+FFFD. */
 const SIGNATURES: [FileKind, RegExp][] = [
-  ['workbook', /^PK\x03\x04[^]*(xl\/(work|_rels|draw)|opendocument\.spreadsheet|\.iwa)/],
+  [
+    'workbook',
+    /^PK\x03\x04[^]*(\[Content_Types\]|xl\/work|xl\/draw|opendocument\.spreadsheet|\.iwa)/,
+  ],
   ['workbook', /^\uFFFD\uFFFD\x11/],
   ['archive', /^(PK\x03\x04|PK\x05\x06|\x1f\uFFFD\x08|Rar!\x1a|7z\uFFFD)/],
   ['database', /^SQLite format 3\0/],
