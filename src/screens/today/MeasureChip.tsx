@@ -11,8 +11,8 @@ import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 import { describeChip } from './describeChip';
 
 const SPARKLINE_HEIGHT = 26;
-/** Each character that fits a chip at the larger size needs this much window width. */
-const WINDOW_WIDTH_PER_CHARACTER = 88;
+/** In a narrower window, "180.4 lb" does not fit a chip at the larger size. */
+const MIN_WIDE_WINDOW_WIDTH = 370;
 
 export interface MeasureChipProps {
   series: Series;
@@ -20,13 +20,13 @@ export interface MeasureChipProps {
 
 export function MeasureChip({ series }: MeasureChipProps): ReactElement {
   const { value, change, date, spokenLabel } = describeChip(series, useToday());
-  const isWide = value.length * WINDOW_WIDTH_PER_CHARACTER > useWindowDimensions().width;
+  const isWideWindow = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
   return (
     <Card variant="metric" accessible role="group" aria-label={spokenLabel} style={styles.chip}>
       <SectionLabel color={colors.textSecondary} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {SERIES_LABELS[series.measure]}
       </SectionLabel>
-      <Figure value={value} unit={series.unit} variant={isWide ? 'title' : 'figure'} />
+      <Figure value={value} unit={series.unit} variant={isWideWindow ? 'figure' : 'title'} />
       {change !== null && (
         <AppText variant="footnoteStrong" color={colors.textSecondary}>
           {change}
@@ -47,6 +47,6 @@ export function MeasureChip({ series }: MeasureChipProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chip: { flex: 1, gap: 2, padding: spacing.md, paddingRight: spacing.sm },
-  sparkline: { marginTop: 'auto', paddingTop: spacing.xs },
+  chip: { flex: 1, gap: 2, padding: spacing.md - 1, paddingRight: spacing.xs },
+  sparkline: { marginTop: 'auto', paddingTop: spacing.xs, paddingRight: spacing.xs },
 });
