@@ -1,6 +1,6 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { G, Path, Rect, Text } from 'react-native-svg';
-import { fontSize } from '../../theme';
+import { colors, fontSize } from '../../theme';
 import { projectDays } from './barLayout';
 import type { Plot } from './plot';
 import { estimateLabelWidth } from './ticks';
@@ -8,6 +8,8 @@ import type { ChartBand } from './timeChartModel';
 
 const STRIP_HEIGHT = 18;
 const STRIP_GAP = 1;
+/** More boundary lines than this would hide the data. */
+const MAX_BOUNDARY_COUNT = 8;
 
 /** The inset that band labels need above the plot. */
 export const BAND_LABEL_HEIGHT = STRIP_HEIGHT + 10;
@@ -18,51 +20,50 @@ export interface BandLayerProps {
   hasLabels: boolean;
 }
 
-/** Returns `label`, its initial or nothing, whichever is the longest that fits in `width`. */
-function fitLabel(label: string, width: number): string | undefined {
-  return [label, label.charAt(0)].find(text => estimateLabelWidth(text) + 4 <= width);
+function BandStrip({ band, plot }: { band: ChartBand; plot: Plot }): ReactElement {
+  const [left, right] = projectDays(band.days, plot);
+  const width = Math.max(STRIP_GAP, right - left - STRIP_GAP);
+  const label = [band.label, band.label.charAt(0)].find(
+    text => estimateLabelWidth(text) + STRIP_GAP <= width,
+  );
+  return (
+    <>
+      <Rect
+        x={left}
+        width={width}
+        height={STRIP_HEIGHT}
+        rx={Math.min(5, width / 4)}
+        fill={band.color}
+        fillOpacity={0.18}
+      />
+      {label !== undefined && (
+        <Text
+          x={left + width / 2}
+          y={STRIP_HEIGHT - 5}
+          textAnchor="middle"
+          fontSize={fontSize.xs}
+          fontWeight="600"
+          fill={band.color}
+        >
+          {label}
+        </Text>
+      )}
+    </>
+  );
 }
 
+/** A strip shows its band's label, its initial or nothing, whichever is the longest that fits. */
 export function BandLayer({ bands, plot, hasLabels }: BandLayerProps): ReactElement {
+  const top = hasLabels ? STRIP_HEIGHT : plot.top;
+  const boundaryPath = bands
+    .map(band => projectDays(band.days, plot)[0])
+    .filter(left => left > plot.left)
+    .map(left => `M${left},${top}V${plot.bottom}`)
+    .join('');
   return (
     <G>
-      {bands.map(({ days, label, color }) => {
-        const [left, right] = projectDays(days, plot);
-        const width = Math.max(STRIP_GAP, right - left - STRIP_GAP);
-        return (
-          <Fragment key={days[0]}>
-            {left > plot.left && (
-              <Path
-                d={`M${left},${hasLabels ? STRIP_HEIGHT : plot.top}V${plot.bottom}`}
-                stroke={color}
-                strokeOpacity={0.22}
-              />
-            )}
-            {hasLabels && (
-              <>
-                <Rect
-                  x={left}
-                  width={width}
-                  height={STRIP_HEIGHT}
-                  rx={Math.min(5, width / 4)}
-                  fill={color}
-                  fillOpacity={0.15}
-                />
-                <Text
-                  x={left + width / 2}
-                  y={STRIP_HEIGHT - 5}
-                  textAnchor="middle"
-                  fontSize={fontSize.xs}
-                  fontWeight="600"
-                  fill={color}
-                >
-                  {fitLabel(label, width)}
-                </Text>
-              </>
-            )}
-          </Fragment>
-        );
-      })}
+      {bands.length <= MAX_BOUNDARY_COUNT && <Path d={boundaryPath} stroke={colors.outline} />}
+      {hasLabels && bands.map(band => <BandStrip key={band.days[0]} band={band} plot={plot} />)}
     </G>
   );
 }

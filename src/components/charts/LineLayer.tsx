@@ -12,6 +12,8 @@ import type { Plot } from './plot';
 import type { TimeChartModel } from './timeChartModel';
 
 const DASH_PATTERN = [2, 5];
+/** A few readings get larger dots, which stay visible under the line. */
+const MAX_LARGE_DOT_COUNT = 31;
 
 interface GradientAreaProps {
   pixels: readonly Pixel[];
@@ -57,7 +59,7 @@ export function LineLayer({ lines, fill, plot, strokeWidth }: LineLayerProps): R
           <Path
             d={buildDotsPath(readings, plot)}
             stroke={color}
-            strokeWidth={3}
+            strokeWidth={readings.length <= MAX_LARGE_DOT_COUNT ? 5 : 3}
             strokeOpacity={0.38}
           />
           <Path d={buildLinePath(pixels, 'dashed')} stroke={color} strokeDasharray={DASH_PATTERN} />

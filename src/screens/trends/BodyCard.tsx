@@ -57,6 +57,13 @@ export function BodyCard({ data }: BodyCardProps): ReactElement {
 
   return (
     <Card style={styles.card}>
+      <SegmentedControl
+        label="Body measure"
+        choices={MEASURE_CHOICES}
+        value={bodyMeasure}
+        onChange={measure => useTrendsStore.setState({ bodyMeasure: measure })}
+        isInset
+      />
       <CardHeader
         title={SERIES_LABELS[bodyMeasure]}
         caption={describeCursor(cursorDay, data.today)}
@@ -95,13 +102,6 @@ export function BodyCard({ data }: BodyCardProps): ReactElement {
         requirement={describeRequirement(bodyMeasure)}
       />
       <DashedLineNote seriesList={[series]} />
-      <SegmentedControl
-        label="Body measure"
-        choices={MEASURE_CHOICES}
-        value={bodyMeasure}
-        onChange={measure => useTrendsStore.setState({ bodyMeasure: measure })}
-        isInset
-      />
     </Card>
   );
 }
