@@ -20,6 +20,7 @@ export function CursorSurface({ plot, days, onMove }: CursorSurfaceProps): React
       onMove(Math.min(days[1], Math.max(days[0], Math.round(plot.x.invert(x)))));
     }
     const pan = Gesture.Pan()
+      .withTestId('chart-drag')
       .runOnJS(true)
       .activeOffsetX([-HORIZONTAL_THRESHOLD, HORIZONTAL_THRESHOLD])
       .failOffsetY([-VERTICAL_THRESHOLD, VERTICAL_THRESHOLD])

@@ -3,7 +3,8 @@ import type { ChartBar } from './timeChartModel';
 
 const MAX_GAP = 8;
 const GAP_FRACTION = 0.24;
-const MIN_WIDTH = 2;
+/** A bar that the range cuts may pass the plot's edge by this much, so one day of it stays visible. */
+const OVERHANG = 4;
 /** A bar of value 0 keeps this height, which tells it from a bar without data. */
 const MIN_HEIGHT = 3;
 const MAX_RADIUS = 4;
@@ -16,16 +17,19 @@ export interface BarRect {
   borderRadius: number;
 }
 
-/** Returns the left and right edge of `days`, cut to the plot. */
-export function projectDays([firstDay, lastDay]: Domain, plot: Plot): Domain {
-  return [Math.max(plot.left, plot.x(firstDay - 0.5)), Math.min(plot.right, plot.x(lastDay + 0.5))];
+/** Returns the left and right edge of `days`, cut at `overhang` outside the plot. */
+export function projectDays([firstDay, lastDay]: Domain, plot: Plot, overhang = 0): Domain {
+  return [
+    Math.max(plot.left - overhang, plot.x(firstDay - 0.5)),
+    Math.min(plot.right + overhang, plot.x(lastDay + 0.5)),
+  ];
 }
 
 /** `maxValue` is the value of a bar as tall as the plot. */
 export function layOutBar({ days, value }: ChartBar, maxValue: number, plot: Plot): BarRect {
-  const [left, right] = projectDays(days, plot);
+  const [left, right] = projectDays(days, plot, OVERHANG);
   const gap = Math.min(MAX_GAP, (right - left) * GAP_FRACTION);
-  const width = Math.max(MIN_WIDTH, right - left - gap);
+  const width = right - left - gap;
   const height = Math.max(MIN_HEIGHT, ((value ?? 0) / maxValue) * (plot.bottom - plot.top));
   return {
     left: (left + right - width) / 2,

@@ -2,10 +2,13 @@
 import { scaleLinear } from 'd3-scale';
 import { area } from 'd3-shape';
 import type { DailyValue } from '../../domain/dailyValues';
+import { isLineDrawable } from '../../domain/series';
 import type { Plot } from './plot';
 import type { ChartPoint } from './timeChartModel';
 
 const DECIMAL_COUNT = 1;
+/** In pixels. A line has at most one point per column. */
+const COLUMN_WIDTH = 1.25;
 
 export interface Pixel {
   x: number;
@@ -21,14 +24,14 @@ function formatPixel({ x, y }: Pixel): string {
 }
 
 /**
- * Converts `points` to at most one pixel per column: the first point, then the last of each later
+ * Converts `points` to pixels, keeping one per column: the first point, then the last of each later
  * column. A segment is dashed when any segment that it replaces is.
  */
 export function projectLine(points: readonly ChartPoint[], plot: Plot): LinePixel[] {
   const firstDay = points[0]?.dayNumber ?? 0;
-  const dayWidth = plot.x(1) - plot.x(0);
+  const columnsPerDay = (plot.x(1) - plot.x(0)) / COLUMN_WIDTH;
   const getColumn = (point: DailyValue): number =>
-    Math.ceil((point.dayNumber - firstDay) * dayWidth);
+    Math.ceil((point.dayNumber - firstDay) * columnsPerDay);
   const pixels: LinePixel[] = [];
   let isDashed = false;
   points.forEach((point, index) => {
@@ -74,7 +77,10 @@ function createInterpolator(pixels: readonly Pixel[]): (x: number) => number {
 
 /** Returns the area between two lines, over the columns that both cover. */
 export function buildAreaBetweenPath(first: readonly Pixel[], second: readonly Pixel[]): string {
-  const left = Math.max(first[0]?.x ?? Infinity, second[0]?.x ?? Infinity);
+  if (!isLineDrawable(first) || !isLineDrawable(second)) {
+    return '';
+  }
+  const left = Math.max(first[0]?.x ?? 0, second[0]?.x ?? 0);
   const right = Math.min(first.at(-1)?.x ?? 0, second.at(-1)?.x ?? 0);
   const columns = [...new Set([...first, ...second].map(pixel => pixel.x))]
     .filter(x => x >= left && x <= right)

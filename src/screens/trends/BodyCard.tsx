@@ -12,7 +12,7 @@ import { useTrendsStore } from '../../state/trendsStore';
 import { colors, spacing } from '../../theme';
 import { CardHeader } from './CardHeader';
 import { buildBodyChart } from './chartModels';
-import { DashedLineNote } from './ChartNote';
+import { LineChartLegend } from './LineChartLegend';
 import type { TrendsData } from './loadTrends';
 import { TrendChart } from './TrendChart';
 import {
@@ -20,7 +20,6 @@ import {
   describeCursor,
   describeHealthValue,
   describeRate,
-  MISSING_VALUE,
   readSeries,
 } from './trendsText';
 
@@ -66,17 +65,15 @@ export function BodyCard({ data }: BodyCardProps): ReactElement {
       />
       <CardHeader
         title={SERIES_LABELS[bodyMeasure]}
-        caption={describeCursor(cursorDay, data.today)}
+        caption={describeCursor([series], cursorDay, data.today)}
         hasCursor={cursorDay !== null}
       />
       <View>
-        {readout ? (
+        {readout && (
           <Figure
             value={readout.value}
             unit={readout.date ? `${series.unit} · ${readout.date}` : series.unit}
           />
-        ) : (
-          <Figure value={MISSING_VALUE} color={colors.textTertiary} />
         )}
         {changeText !== null && (
           <AppText variant="caption" color={colors.textSecondary}>
@@ -101,7 +98,7 @@ export function BodyCard({ data }: BodyCardProps): ReactElement {
         cursorDay={cursorDay}
         requirement={describeRequirement(bodyMeasure)}
       />
-      <DashedLineNote seriesList={[series]} />
+      <LineChartLegend model={model} data={data} />
     </Card>
   );
 }

@@ -25,7 +25,7 @@ export function HabitsCard({ data }: HabitsCardProps): ReactElement {
   return (
     <Card style={styles.card}>
       <CardHeader
-        title="Habits by week"
+        title={mergingText === null ? 'Habits by week' : 'Habits'}
         caption={group ? describeGroup(group, data.today) : ''}
         hasCursor={cursorDay !== null}
       />

@@ -11,8 +11,8 @@ import { useTrendsStore } from '../../state/trendsStore';
 import { colors, spacing } from '../../theme';
 import { CardHeader } from './CardHeader';
 import { buildRecompositionChart } from './chartModels';
-import { DashedLineNote } from './ChartNote';
 import { HealthControls } from './HealthControls';
+import { LineChartLegend } from './LineChartLegend';
 import type { TrendsData } from './loadTrends';
 import { TrendChart } from './TrendChart';
 import { describeCursor, describeRate, MISSING_VALUE, readSeries } from './trendsText';
@@ -68,7 +68,7 @@ export function RecompositionCard({ data }: RecompositionCardProps): ReactElemen
     <Card style={styles.card}>
       <CardHeader
         title="Recomposition"
-        caption={describeCursor(cursorDay, data.today)}
+        caption={describeCursor([waist, weight], cursorDay, data.today)}
         hasCursor={cursorDay !== null}
       />
       <View style={styles.columns}>
@@ -81,7 +81,7 @@ export function RecompositionCard({ data }: RecompositionCardProps): ReactElemen
         cursorDay={cursorDay}
         requirement="A line needs waist or weight on two days in this range."
       />
-      <DashedLineNote seriesList={[waist, weight]} />
+      <LineChartLegend model={model} data={data} />
       <HealthControls data={data} />
     </Card>
   );

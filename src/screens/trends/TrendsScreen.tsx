@@ -49,7 +49,7 @@ export function TrendsScreen(): ReactElement {
               <ListRow
                 icon={Table}
                 title="Week by week"
-                subtitle="Every weekly number in this range"
+                subtitle="Every figure in this range"
                 onPress={() => openSheet(<WeekTableSheet data={data} />)}
               />
             </RowGroup>

@@ -1,5 +1,6 @@
 /** The text of the headers on Trends. */
 import { findBar } from '../../components/charts/barLayout';
+import { PHASE_KIND_LABELS } from '../../domain/labels';
 import type { PhaseSpan } from '../../domain/phases';
 import { findNearestPoint, type Series } from '../../domain/series';
 import { getPhaseRange } from '../../domain/seriesRanges';
@@ -51,30 +52,40 @@ export function formatRange({ from, to }: DateRange, today: IsoDate): string {
 }
 
 /** Omits the year of a day that is within a year of `referenceDate`. */
-export function formatDay(date: IsoDate, referenceDate: IsoDate): string {
+function formatDay(date: IsoDate, referenceDate: IsoDate): string {
   return formatRange({ from: date, to: date }, referenceDate);
 }
 
 /** Returns the caption of a line chart: the cursor's date, or else what the line is. */
-export function describeCursor(cursorDay: number | null, today: IsoDate): string {
+export function describeCursor(
+  seriesList: readonly Series[],
+  cursorDay: number | null,
+  today: IsoDate,
+): string {
   if (cursorDay === null) {
-    return '7-day average';
+    const hasAverage = seriesList.some(series => series.points.some(point => point.isAverage));
+    return hasAverage ? '7-day average' : 'Readings';
   }
   const date = fromDayNumber(cursorDay);
   return formatDate(date, isRecent(date, today) ? 'weekday' : 'dayMonthYear');
 }
 
-/** Returns "Since 31 Aug · 19 weeks" for the latest phase, and both dates for an earlier one. */
-export function describePhaseSpan(span: PhaseSpan, today: IsoDate): string {
+/** Returns a title such as "Cut · 9 weeks", and the dates of the phase. */
+export function describePhaseSpan(
+  span: PhaseSpan,
+  today: IsoDate,
+): { title: string; dates: string } {
   const range = getPhaseRange(span, today);
   const dayCount = countDaysBetween(range.from, range.to) + 1;
-  const dates =
-    span.endDate === null ? `Since ${formatDay(range.from, today)}` : formatRange(range, today);
   const length =
     dayCount < 2 * DAYS_PER_WEEK
       ? formatCount(dayCount, 'day')
       : formatCount(Math.round(dayCount / DAYS_PER_WEEK), 'week');
-  return `${dates} · ${length}`;
+  return {
+    title: `${PHASE_KIND_LABELS[span.phase.kind]} · ${length}`,
+    dates:
+      span.endDate === null ? `Since ${formatDay(range.from, today)}` : formatRange(range, today),
+  };
 }
 
 export interface SeriesReadout {
@@ -120,11 +131,11 @@ export function describeChange(
   return `${readout.change} ${getChangeUnit(unit)} since ${firstDate}`;
 }
 
-/** Returns "−0.28 cm a week", or null when the series has no rate. */
+/** Returns "−0.28 cm/week", or null when the series has no rate. */
 export function describeRate({ weeklyRate, unit }: Series): string | null {
   return weeklyRate === null
     ? null
-    : `${formatChange(weeklyRate, unit, 2)} ${getChangeUnit(unit)} a week`;
+    : `${formatChange(weeklyRate, unit, 2)} ${getChangeUnit(unit)}/week`;
 }
 
 /** Returns "This week", "Week of 14 Dec", or the dates of several merged weeks. */
@@ -161,8 +172,7 @@ export function describeHealthValue(
   const valueText = readFigure(data, metric, cursorDay);
   const { weeks = [] } = findBar(data.weekGroups, cursorDay) ?? {};
   if (weeks.length > 1) {
-    const suffix = valueText === NO_DATA_MESSAGE ? 'in' : 'a week over';
-    return `${valueText} ${suffix} ${weeks.length} weeks`;
+    return valueText === NO_DATA_MESSAGE ? valueText : `${valueText} a week`;
   }
   const isCurrentWeek = weeks[0]?.weekStart === getWeekStart(data.today);
   return `${valueText} ${isCurrentWeek ? 'this' : 'that'} week`;

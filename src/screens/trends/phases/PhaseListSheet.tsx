@@ -10,7 +10,6 @@ import { ListRow } from '../../../components/ListRow';
 import { MessageCard } from '../../../components/MessageCard';
 import { QueryContent } from '../../../components/QueryContent';
 import { RowGroup } from '../../../components/RowGroup';
-import { PHASE_KIND_LABELS } from '../../../domain/labels';
 import { computePhaseSpans, type PhaseSpan } from '../../../domain/phases';
 import type { Phase } from '../../../domain/records';
 import { useToday } from '../../../hooks/contexts';
@@ -29,8 +28,7 @@ interface PhaseRowProps {
 
 function PhaseRow({ span, onEdit }: PhaseRowProps): ReactElement {
   const { id, kind } = span.phase;
-  const title = PHASE_KIND_LABELS[kind];
-  const subtitle = describePhaseSpan(span, useToday());
+  const { title, dates } = describePhaseSpan(span, useToday());
 
   function showPhase(): void {
     selectTrendsRange({ kind: 'phase', phaseId: id });
@@ -44,14 +42,14 @@ function PhaseRow({ span, onEdit }: PhaseRowProps): ReactElement {
           icon={Flag}
           iconColor={phaseColors[kind]}
           title={title}
-          subtitle={subtitle}
+          subtitle={dates}
           trailing={null}
           onPress={showPhase}
         />
       </View>
       <IconButton
         icon={Pencil}
-        label={`Edit ${title}, ${subtitle}`}
+        label={`Edit ${title}, ${dates}`}
         variant="plain"
         color={colors.textSecondary}
         onPress={onEdit}
@@ -74,7 +72,7 @@ function PhaseList({ phases }: { phases: Phase[] }): ReactElement {
   return (
     <>
       <AppText variant="caption" color={colors.textTertiary}>
-        Choose a phase to see just its dates in the charts.
+        Choose a phase to chart its dates.
       </AppText>
       <RowGroup variant="inset">
         {computePhaseSpans(phases)

@@ -55,8 +55,8 @@ const HEALTH_COLUMNS: WeekColumn[] = [
     fields: [{ figure: 'exerciseMin', spokenName: 'Exercise minutes', format: formatInteger }],
   },
   {
-    title: 'Active energy',
-    subtitle: 'kcal',
+    title: 'Energy',
+    subtitle: 'active kcal',
     fields: [{ figure: 'activeEnergy', spokenName: 'Active energy', format: formatInteger }],
   },
 ];
