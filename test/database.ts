@@ -2,10 +2,10 @@ import initSqlJs from 'sql.js';
 import { SqlJsDriver } from '../dev/SqlJsDriver';
 import { openSqlRepo } from '../src/db/SqlRepo';
 
-/** Opens real SQLite in memory, on an empty database or on the bytes of a database file. */
-export async function createSqlDriver(fileBytes?: Uint8Array) {
+/** Opens real SQLite in memory, and runs the optional SQL `script` on it. */
+export async function createSqlDriver(script = '') {
   const { Database } = await initSqlJs();
-  return new SqlJsDriver(new Database(fileBytes));
+  return new SqlJsDriver(new Database().run(script));
 }
 
 export async function createSqlRepo() {

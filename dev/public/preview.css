@@ -31,6 +31,11 @@ textarea {
   outline: none;
 }
 
+/* On phones, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* Phones do not select text during a drag. */
 body {
   user-select: none;

@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-actions-sheet';
 import { AppText } from '../components/AppText';
 import { IconButton } from '../components/IconButton';
 import { closeSheet, requestSheetDismissal } from '../state/sheetStore';
 import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../theme';
+import { SheetScrollView } from './SheetScrollView';
 
 export interface SheetLayoutProps {
   title: string;
@@ -44,15 +44,9 @@ export function SheetLayout({
         {action === undefined ? closeButton : action}
       </View>
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroll}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+        <SheetScrollView contentStyle={styles.content}>{children}</SheetScrollView>
       ) : (
-        <View style={[styles.scroll, styles.content]}>{children}</View>
+        <View style={[styles.layout, styles.content]}>{children}</View>
       )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
@@ -71,7 +65,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
   },
   title: { flex: 1 },
-  scroll: { flexGrow: 0, flexShrink: 1 },
   content: { gap: spacing.md, paddingHorizontal: SCREEN_MARGIN },
   footer: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.md },
 });

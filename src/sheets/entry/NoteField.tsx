@@ -5,16 +5,12 @@ import { TextField, type TextFieldProps } from '../../components/TextField';
 import { countCharacters, NOTE_MAX_LENGTH, validateNote } from '../../domain/notes';
 import { colors, spacing } from '../../theme';
 
-/** A longer note gets a taller field. */
-const SINGLE_LINE_LENGTH = 30;
-
 export interface NoteFieldProps extends Omit<TextFieldProps, 'label'> {
   value: string;
 }
 
 /** Accepts text over the limit, so that pasted text is never cut. The sheet blocks the save. */
 export function NoteField({ value, ...fieldProps }: NoteFieldProps): ReactElement {
-  const isLong = value.length > SINGLE_LINE_LENGTH || value.includes('\n');
   return (
     <View style={styles.field}>
       <TextField
@@ -24,7 +20,6 @@ export function NoteField({ value, ...fieldProps }: NoteFieldProps): ReactElemen
         multiline
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
-        numberOfLines={isLong ? 4 : 1}
         style={styles.input}
         {...fieldProps}
       />
