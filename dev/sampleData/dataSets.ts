@@ -1,7 +1,8 @@
 import { MEASURE_LIMITS } from '../../src/domain/measures';
 import { NOTE_MAX_LENGTH } from '../../src/domain/notes';
 import { getRecordDate, type ChangeSet, type RecordSet } from '../../src/domain/records';
-import { DAYS_PER_WEEK, type IsoDate } from '../../src/utils/dates';
+import { getWeekEnd } from '../../src/domain/weeks';
+import { DAYS_PER_WEEK, getWeekStart, type IsoDate } from '../../src/utils/dates';
 import { toLocalDate, toTimestamp } from '../../src/utils/timestamps';
 import { generateHistory } from './generateHistory';
 import type { PhasePlan } from './simulateLifter';
@@ -18,7 +19,8 @@ export const DATA_SET_NAMES = [
 
 type DataSetName = (typeof DATA_SET_NAMES)[number];
 
-const DEMO_SEED = 7;
+const DEMO_SEED = 83;
+const DEMO_WEEK_COUNT = 27;
 
 /** A short cut, then a recomposition: the waist keeps falling while weight holds. */
 const DEMO_PLANS: PhasePlan[] = [
@@ -31,7 +33,10 @@ const LONGEST_NOTE =
     .repeat(4)
     .slice(0, NOTE_MAX_LENGTH);
 
-function generateDemo(lastDate: IsoDate, dayCount: number): RecordSet {
+/** Generates whole weeks up to the coming Sunday, so that the weeks are the same on any weekday. */
+function generateDemo(today: IsoDate): RecordSet {
+  const lastDate = getWeekEnd(getWeekStart(today));
+  const dayCount = DEMO_WEEK_COUNT * DAYS_PER_WEEK;
   return generateHistory({ lastDate, dayCount, seed: DEMO_SEED, plans: DEMO_PLANS, hasGaps: true });
 }
 
@@ -98,7 +103,7 @@ function generateRecords(name: DataSetName, now: Date): Partial<RecordSet> {
     case 'sparse':
       return generateSparse(today);
     case 'demo':
-      return removeLaterEntries(generateDemo(today, 182), now);
+      return removeLaterEntries(generateDemo(today), now);
     case 'ten-years':
       return removeLaterEntries(generateHistory({ lastDate: today, dayCount: 3650, seed: 1 }), now);
     case 'extremes':
