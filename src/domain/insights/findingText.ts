@@ -1,9 +1,11 @@
 /** The wording of findings. Every sentence is a fixed template: the app never advises. */
+import { formatDate } from '../../utils/formatDate';
 import { formatCount, formatDecimal, formatInteger } from '../../utils/formatNumber';
 import type { Unit, UnitSettings } from '../../utils/units';
 import { getMeasureUnit, MEASURE_LABELS } from '../measures';
-import { formatChange } from '../seriesText';
+import { formatChange, getChangeUnit } from '../seriesText';
 import type { Finding } from './findings';
+import type { Pair } from './pairs';
 import { BASE_MEASURES, type Combination, type Factor, type Lag } from './variables';
 
 const DELTA_DECIMAL_COUNT = 2;
@@ -35,7 +37,7 @@ export const FACTOR_TEXT: Record<Factor, FactorText> = {
     suffix: '',
   },
   workoutMinutes: {
-    label: 'Workout minutes',
+    label: 'Workout time',
     comparative: 'more workout minutes',
     axisTitle: 'Workout minutes in the week',
     decimalCount: 0,
@@ -56,7 +58,7 @@ export const FACTOR_TEXT: Record<Factor, FactorText> = {
     suffix: '',
   },
   exerciseMin: {
-    label: 'Exercise minutes',
+    label: 'Exercise time',
     comparative: 'more exercise minutes',
     axisTitle: 'Exercise minutes in the week',
     decimalCount: 0,
@@ -102,6 +104,12 @@ export function getSignificanceLabel({ isSignificant }: Finding): string {
   return isSignificant ? 'Stands out' : 'Could be chance';
 }
 
+export function explainSignificance({ isSignificant }: Finding): string {
+  return isSignificant
+    ? 'Unrelated numbers rarely line up this well, even across all the pairs checked.'
+    : 'With so many pairs checked, unrelated numbers can line up this well by chance.';
+}
+
 /** Formats a weekly value of `factor`: `78%`, `3.6`, `3,150 kcal`. */
 export function formatFactorValue(value: number, factor: Factor): string {
   const { decimalCount, suffix } = FACTOR_TEXT[factor];
@@ -111,4 +119,23 @@ export function formatFactorValue(value: number, factor: Factor): string {
 /** Formats a weekly delta in `unit`, without the unit's name: `−0.41`. */
 export function formatDelta(metricDelta: number, unit: Unit): string {
   return formatChange(metricDelta, unit, DELTA_DECIMAL_COUNT);
+}
+
+/** Returns "Each week's adherence, with the waist change the following week." */
+export function describePairing(combination: Combination): string {
+  const habit = FACTOR_TEXT[combination.factor].label.toLowerCase();
+  const measure = getMeasureLabel(combination).toLowerCase();
+  return `Each week's ${habit}, with the ${measure} change ${LAG_PHRASES[combination.lag]}.`;
+}
+
+/** Returns "Week of 2 Mar 2026 · adherence 78%". */
+export function describePairFactor({ weekStart, x }: Pair, { factor }: Combination): string {
+  const habit = `${FACTOR_TEXT[factor].label.toLowerCase()} ${formatFactorValue(x, factor)}`;
+  return `Week of ${formatDate(weekStart, 'dayMonthYear')} · ${habit}`;
+}
+
+/** Returns "Waist −0.41 cm the following week". */
+export function describePairDelta({ y }: Pair, combination: Combination, unit: Unit): string {
+  const delta = `${formatDelta(y, unit)} ${getChangeUnit(unit)}`;
+  return `${getMeasureLabel(combination)} ${delta} ${LAG_PHRASES[combination.lag]}`;
 }
