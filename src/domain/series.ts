@@ -1,8 +1,9 @@
 /** Daily series of the body measures. Values stay metric; `Series.unit` is the unit to show. */
-import { bisector, mean, sum } from 'd3-array';
+import { bisector } from 'd3-array';
 import { addDays, DAYS_PER_WEEK, toDayNumber, type DateRange } from '../utils/dates';
 import type { Unit, UnitSettings } from '../utils/units';
 import { computeDailyValues, type DailyValue } from './dailyValues';
+import { fitPoints } from './insights/statistics';
 import { getMeasureUnit, MEASURE_LABELS, type Measure } from './measures';
 import type { Measurement } from './records';
 
@@ -120,10 +121,8 @@ function computeWeeklyRate(readings: readonly DailyValue[]): number | null {
   if (subtractEnds(readings, 'dayNumber') < MIN_RATE_SPAN_DAYS) {
     return null;
   }
-  const meanDay = mean(readings, reading => reading.dayNumber) ?? 0;
-  const covariation = sum(readings, ({ dayNumber, value }) => (dayNumber - meanDay) * value);
-  const dayVariation = sum(readings, ({ dayNumber }) => (dayNumber - meanDay) ** 2);
-  return (covariation / dayVariation) * DAYS_PER_WEEK;
+  const { slope } = fitPoints(readings.map(({ dayNumber, value }) => ({ x: dayNumber, y: value })));
+  return slope * DAYS_PER_WEEK;
 }
 
 /** `measurements` may be in any order, and must cover `addLookBack(range)`. */

@@ -28,14 +28,18 @@ test('a new phase is stored with its kind and start date', async () => {
   ]);
 });
 
-test('a second phase on one date cannot be saved', async () => {
-  await openPhases([cut]);
+test.each([
+  [cut.startDate, 'A cut phase already starts on that day.'],
+  ['2027-01-11', "The date can't be in the future."],
+])('a new phase on %s is refused with "%s"', async (startDate, message) => {
+  const { repo } = await openPhases([cut]);
 
   await pressButton('Add phase');
-  await enterText('Start date', cut.startDate);
+  await enterText('Start date', startDate);
+  await pressButton('Save');
 
-  expect(screen.getByText('A cut phase already starts on that day.')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(await repo.listRecords('phases')).toEqual([cut]);
 });
 
 test('an edit changes the same record', async () => {

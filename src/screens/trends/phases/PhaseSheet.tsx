@@ -1,20 +1,21 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { buildChoices } from '../../../components/choices';
 import { ErrorText } from '../../../components/ErrorText';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
 import { PHASE_KIND_LABELS, SAVE_FAILED_MESSAGE } from '../../../domain/labels';
-import { findStartDateError } from '../../../domain/phaseForm';
+import { validateUniqueStart } from '../../../domain/phases';
 import { createMetadata, type Phase, type PhaseKind } from '../../../domain/records';
 import { PHASE_KINDS } from '../../../domain/schemas';
 import { useServices, useToday } from '../../../hooks/contexts';
-import { useDeleteRecord } from '../../../hooks/useDeleteRecord';
 import { useSheetSubmit } from '../../../hooks/useSheetSubmit';
 import { useWriteChanges } from '../../../hooks/useWriteChanges';
+import { EntryActions } from '../../../sheets/entry/EntryActions';
+import { useEntryDate } from '../../../sheets/entry/useEntryDate';
 import { SheetLayout } from '../../../sheets/SheetLayout';
-import { colors, spacing } from '../../../theme';
+import { colors } from '../../../theme';
 
 const KIND_CHOICES = buildChoices(PHASE_KINDS, PHASE_KIND_LABELS);
 
@@ -29,55 +30,50 @@ export function PhaseSheet({ phases, phase }: PhaseSheetProps): ReactElement {
   const { clock, DateField } = useServices();
   const today = useToday();
   const writeChanges = useWriteChanges();
-  const deleteRecord = useDeleteRecord();
-  const [initial] = useState({ kind: phase?.kind ?? 'cut', startDate: phase?.startDate ?? today });
-  const [kind, setKind] = useState<PhaseKind>(initial.kind);
-  const [startDate, setStartDate] = useState(initial.startDate);
+  const initialKind = phase?.kind ?? 'cut';
+  const [kind, setKind] = useState<PhaseKind>(initialKind);
+  const { date: startDate, setDate, error } = useEntryDate(phase?.startDate);
   const { submit, hasFailed } = useSheetSubmit(
-    kind !== initial.kind || startDate !== initial.startDate,
+    kind !== initialKind || startDate !== (phase?.startDate ?? today),
   );
-  const dateError = findStartDateError(startDate, { phases, editedPhase: phase, today });
+  const dateError = error ?? validateUniqueStart(startDate, phases, phase?.id);
 
-  function savePhase(): Promise<void> {
-    const record = { ...createMetadata(clock.getNow(), phase), kind, startDate };
-    return writeChanges({ put: { phases: [record] } });
+  function savePhase(): void {
+    if (dateError === null) {
+      const record = { ...createMetadata(clock.getNow(), phase), kind, startDate };
+      submit(() => writeChanges({ put: { phases: [record] } }));
+    }
   }
 
-  const footer = (
-    <>
-      {hasFailed && <ErrorText message={SAVE_FAILED_MESSAGE} />}
-      <View style={styles.actions}>
-        {phase && (
-          <Button
-            label="Delete"
-            variant="destructiveSecondary"
-            onPress={() => submit(() => deleteRecord({ collection: 'phases', record: phase }))}
-            style={styles.action}
-          />
-        )}
-        <Button
-          label="Save"
-          disabled={dateError !== null}
-          onPress={() => submit(savePhase)}
-          style={styles.action}
-        />
-      </View>
-    </>
-  );
-
   return (
-    <SheetLayout title={phase ? 'Edit phase' : 'New phase'} footer={footer}>
+    <SheetLayout
+      title={phase ? 'Edit phase' : 'New phase'}
+      footer={
+        <>
+          {hasFailed && <ErrorText message={SAVE_FAILED_MESSAGE} />}
+          <EntryActions
+            stored={phase && { collection: 'phases', record: phase }}
+            submit={submit}
+            onSave={savePhase}
+          />
+        </>
+      }
+    >
       <ChipGroup label="Kind" choices={KIND_CHOICES} value={kind} onChange={setKind} isJustified />
-      <View style={styles.dateRow}>
-        <AppText variant="bodyStrong">Start date</AppText>
-        <DateField
-          mode="date"
-          label="Start date"
-          value={startDate}
-          maximumDate={today}
-          onChange={setStartDate}
+      <RowGroup variant="inset">
+        <ListRow
+          title="Start date"
+          trailing={
+            <DateField
+              mode="date"
+              label="Start date"
+              value={startDate}
+              maximumDate={startDate > today ? startDate : today}
+              onChange={setDate}
+            />
+          }
         />
-      </View>
+      </RowGroup>
       {dateError === null ? (
         <AppText variant="caption" color={colors.textTertiary}>
           A phase lasts until the next one starts.
@@ -88,15 +84,3 @@ export function PhaseSheet({ phases, phase }: PhaseSheetProps): ReactElement {
     </SheetLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  dateRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1 },
-});
