@@ -56,29 +56,32 @@ export function useHealthSync(): void {
   });
 
   useEffect(() => {
-    async function refreshCache(signal: AbortSignal): Promise<void> {
+    /** Resolves to whether the health store returned recent data. */
+    async function refreshCache(signal: AbortSignal): Promise<boolean> {
       const accessProblem = await findAccessProblem(services.health, healthOverlay);
       if (signal.aborted) {
-        return;
+        return false;
       }
       useHealthStore.setState({ accessProblem });
-      if (healthOverlay && accessProblem !== null) {
-        await writeChanges({ settings: { healthOverlay: false } });
-      } else if (healthOverlay) {
-        const onCacheChange = (): Promise<void> => invalidateRecordsQueries(queryClient);
-        await syncHealthCache({ repo, services, firstEntryDate, signal, onCacheChange });
+      if (!healthOverlay) {
+        return false;
       }
+      if (accessProblem !== null) {
+        await writeChanges({ settings: { healthOverlay: false } });
+        return false;
+      }
+      const onCacheChange = (): Promise<void> => invalidateRecordsQueries(queryClient);
+      return syncHealthCache({ repo, services, firstEntryDate, signal, onCacheChange });
     }
 
     if (isLoading) {
       return;
     }
     return runOnEachForeground(async signal => {
-      // A failure counts as no new data: the cache stays, and the next foreground tries again.
-      await refreshCache(signal).catch(() => {});
-      const coverage = await services.preferences.get('healthCoverage').catch(() => null);
+      // A failure counts as no data: the cache stays, and the next foreground tries again.
+      const hasRecentData = await refreshCache(signal).catch(() => false);
       if (healthOverlay && !signal.aborted) {
-        useHealthStore.setState({ hasData: Boolean(coverage?.knownMetrics.length) });
+        useHealthStore.setState({ hasRecentData });
       }
     });
   }, [repo, services, queryClient, writeChanges, healthOverlay, firstEntryDate, isLoading]);

@@ -19,12 +19,18 @@ export interface HealthSyncOptions {
   onCacheChange: () => Promise<void>;
 }
 
+interface RangeResult {
+  coverage: HealthCoverage;
+  hasData: boolean;
+}
+
 /**
  * Copies the recent days from the health store to the cache, then the unread history back to
- * `firstEntryDate`. It rejects at the first failed read or write, and writes nothing more once
- * `signal` is aborted or the overlay is off. The next call resumes after the last stored chunk.
+ * `firstEntryDate`. It writes nothing once `signal` is aborted or the overlay is off.
+ *
+ * Resolves to whether the recent days held any data, and rejects when they cannot be copied.
  */
-export async function syncHealthCache(options: HealthSyncOptions): Promise<void> {
+export async function syncHealthCache(options: HealthSyncOptions): Promise<boolean> {
   const { repo, services, firstEntryDate, signal, onCacheChange } = options;
   const { clock, health, preferences } = services;
   let hasUnreportedChange = false;
@@ -32,7 +38,7 @@ export async function syncHealthCache(options: HealthSyncOptions): Promise<void>
   async function syncRange(
     range: DateRange,
     coverage: HealthCoverage | null,
-  ): Promise<HealthCoverage> {
+  ): Promise<RangeResult> {
     const readings = await health.readDaily(range.from, range.to);
     const cachedDays = await repo.listHealthDays(range);
     // Delete all turns the stored setting off before React can abort `signal`.
@@ -46,7 +52,14 @@ export async function syncHealthCache(options: HealthSyncOptions): Promise<void>
 
     const extendedCoverage = extendCoverage(coverage, range, readings);
     await preferences.set('healthCoverage', extendedCoverage);
-    return extendedCoverage;
+    return { coverage: extendedCoverage, hasData: readings.length > 0 };
+  }
+
+  async function backfillHistory(recentCoverage: HealthCoverage): Promise<void> {
+    let coverage = recentCoverage;
+    for (const range of listBackfillRanges(recentCoverage, firstEntryDate)) {
+      coverage = (await syncRange(range, coverage)).coverage;
+    }
   }
 
   async function reportChange(): Promise<void> {
@@ -56,14 +69,11 @@ export async function syncHealthCache(options: HealthSyncOptions): Promise<void>
     }
   }
 
-  try {
-    const recentRange = getRecentRange(toLocalDate(clock.getNow()));
-    let coverage = await syncRange(recentRange, await preferences.get('healthCoverage'));
-    await reportChange();
-    for (const range of listBackfillRanges(coverage, firstEntryDate)) {
-      coverage = await syncRange(range, coverage);
-    }
-  } finally {
-    await reportChange();
-  }
+  const recentRange = getRecentRange(toLocalDate(clock.getNow()));
+  const storedCoverage = await preferences.get('healthCoverage');
+  const recent = await syncRange(recentRange, storedCoverage).finally(reportChange);
+  // Health Connect can refuse old days. The next sync resumes at the chunk that failed.
+  await backfillHistory(recent.coverage).catch(() => {});
+  await reportChange();
+  return recent.hasData;
 }

@@ -4,8 +4,11 @@ export type HealthAccessProblem = 'unavailable' | 'denied';
 
 interface HealthState {
   accessProblem: HealthAccessProblem | null;
-  /** Whether the health store has returned any value. Null until the first sync has an answer. */
-  hasData: boolean | null;
+  /** Whether the last sync found data in the recent weeks. Null until a sync has finished. */
+  hasRecentData: boolean | null;
 }
 
-export const useHealthStore = createUiStore<HealthState>({ accessProblem: null, hasData: null });
+export const useHealthStore = createUiStore<HealthState>({
+  accessProblem: null,
+  hasRecentData: null,
+});

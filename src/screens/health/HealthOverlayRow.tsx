@@ -2,12 +2,11 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { ErrorText } from '../../components/ErrorText';
 import { ListRow } from '../../components/ListRow';
 import { Switch } from '../../components/Switch';
 import { colors, radius, spacing } from '../../theme';
-import { DENIED_MESSAGE, EMPTY_MESSAGE, SUBTITLES, type HealthRowVariant } from './healthMessages';
+import { HealthAccessNotice } from './HealthAccessNotice';
+import { SUBTITLES, type HealthRowVariant } from './healthMessages';
 import { useHealthOverlay } from './useHealthOverlay';
 
 const TITLE = 'Health overlay';
@@ -53,15 +52,8 @@ export function HealthOverlayRow({ variant, valueLine }: HealthOverlayRowProps):
         </View>
       )}
       {(status === 'denied' || (status === 'empty' && !hasValue)) && (
-        <View style={[styles.notice, variant === 'settings' && styles.paddedNotice]}>
-          {status === 'denied' ? (
-            <ErrorText message={DENIED_MESSAGE} />
-          ) : (
-            <AppText variant="caption" color={colors.textSecondary}>
-              {EMPTY_MESSAGE}
-            </AppText>
-          )}
-          <Button variant="secondary" label="Open health settings" onPress={openSystemSettings} />
+        <View style={variant === 'settings' ? styles.settingsNotice : styles.chartNotice}>
+          <HealthAccessNotice status={status} onOpenSettings={openSystemSettings} />
         </View>
       )}
     </View>
@@ -78,6 +70,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.seriesHealth,
   },
-  notice: { gap: spacing.md, paddingTop: spacing.sm },
-  paddedNotice: { padding: spacing.md + 2, paddingTop: 0 },
+  settingsNotice: { paddingHorizontal: spacing.md + 2, paddingBottom: spacing.xs },
+  // The link's touch target already leaves space under its label.
+  chartNotice: { paddingTop: spacing.sm, marginBottom: -spacing.sm },
 });

@@ -13,11 +13,11 @@ export interface HealthOverlay {
   openSystemSettings: () => Promise<void>;
 }
 
-function getReadStatus(hasData: boolean | null): HealthOverlayStatus {
-  if (hasData === null) {
+function getReadStatus(hasRecentData: boolean | null): HealthOverlayStatus {
+  if (hasRecentData === null) {
     return 'loading';
   }
-  return hasData ? 'ready' : 'empty';
+  return hasRecentData ? 'ready' : 'empty';
 }
 
 /** The overlay's switch. Turning it on is the only action in the app that requests access. */
@@ -25,7 +25,7 @@ export function useHealthOverlay(): HealthOverlay {
   const { health, preferences } = useServices();
   const { healthOverlay } = useSettings();
   const updateSettings = useUpdateSettings();
-  const { accessProblem, hasData } = useHealthStore();
+  const { accessProblem, hasRecentData } = useHealthStore();
   const [isRequesting, setIsRequesting] = useState(false);
 
   async function requestOverlay(): Promise<void> {
@@ -35,7 +35,7 @@ export function useHealthOverlay(): HealthOverlay {
     }
     // The grant may differ from the last one, so all history is read again.
     await preferences.set('healthCoverage', null);
-    useHealthStore.setState({ accessProblem: null, hasData: null });
+    useHealthStore.setState({ accessProblem: null, hasRecentData: null });
     await updateSettings({ healthOverlay: true });
   }
 
@@ -54,7 +54,7 @@ export function useHealthOverlay(): HealthOverlay {
   }
 
   return {
-    status: accessProblem ?? (healthOverlay ? getReadStatus(hasData) : 'off'),
+    status: accessProblem ?? (healthOverlay ? getReadStatus(hasRecentData) : 'off'),
     isOn: healthOverlay || isRequesting,
     setIsOn,
     openSystemSettings: () =>
