@@ -20,11 +20,16 @@ export interface HealthOverlayRowProps {
 
 /** The overlay's switch, with a line that explains its state. */
 export function HealthOverlayRow({ variant, valueLine }: HealthOverlayRowProps): ReactElement {
-  const { status, isOn, setIsOn, openSystemSettings } = useHealthOverlay();
+  const { status, isOn, setOverlayEnabled, openSystemSettings } = useHealthOverlay();
   const hasValue = isOn && valueLine !== undefined;
   const subtitle = hasValue ? valueLine : SUBTITLES[variant][status];
   const overlaySwitch = (
-    <Switch label={TITLE} isOn={isOn} disabled={status === 'unavailable'} onChange={setIsOn} />
+    <Switch
+      label={TITLE}
+      isOn={isOn}
+      disabled={status === 'unavailable'}
+      onChange={setOverlayEnabled}
+    />
   );
 
   return (

@@ -9,7 +9,7 @@ export type HealthOverlayStatus = HealthAccessProblem | 'off' | 'loading' | 'emp
 export interface HealthOverlay {
   status: HealthOverlayStatus;
   isOn: boolean;
-  setIsOn: (isOn: boolean) => Promise<void>;
+  setOverlayEnabled: (isOn: boolean) => Promise<void>;
   openSystemSettings: () => Promise<void>;
 }
 
@@ -39,7 +39,7 @@ export function useHealthOverlay(): HealthOverlay {
     await updateSettings({ healthOverlay: true });
   }
 
-  async function setIsOn(isOn: boolean): Promise<void> {
+  async function setOverlayEnabled(isOn: boolean): Promise<void> {
     if (isRequesting) {
       return;
     }
@@ -56,7 +56,7 @@ export function useHealthOverlay(): HealthOverlay {
   return {
     status: accessProblem ?? (healthOverlay ? getReadStatus(hasRecentData) : 'off'),
     isOn: healthOverlay || isRequesting,
-    setIsOn,
+    setOverlayEnabled,
     openSystemSettings: () =>
       health.openSettings().catch(() => showToast({ message: "Couldn't open system settings" })),
   };
