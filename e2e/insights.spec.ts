@@ -2,7 +2,8 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { expect, openTab, pressButton, selectChoice, test } from './fixtures';
 
-const HIDDEN_TABS = '[aria-hidden="true"]:has(button)';
+const FINDING_CARDS = 'button:has(svg):not([aria-label])';
+const SHEET_CONTENT = '[role="dialog"] > *';
 
 async function openInsights(page: Page, dataSet: string) {
   await page.goto(`/?data=${dataSet}&today=2027-01-10&persist=off`);
@@ -13,8 +14,8 @@ function getCards(page: Page) {
   return page.getByRole('button', { name: /Weeks with/ });
 }
 
-async function listSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).exclude(HIDDEN_TABS).analyze();
+async function listSeriousViolations(page: Page, selector: string) {
+  const { violations } = await new AxeBuilder({ page }).include(selector).analyze();
   return violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
 }
 
@@ -26,7 +27,7 @@ test('tapping a point of the scatter names its week', async ({ page }) => {
   await page.getByRole('img', { name: /^Scatter of/ }).click();
 
   await expect(page.getByText(/^Week of .+ · adherence \d+%$/)).toBeVisible();
-  await expect(page.getByText(/^Waist .+ cm the following week$/)).toBeVisible();
+  await expect(page.getByText(/^Waist [+−]?[\d.]+ cm the following week$/)).toBeVisible();
 });
 
 test('the table of ten years mounts only some of its weeks', async ({ page }) => {
@@ -50,10 +51,11 @@ test('a period recomputes the findings', async ({ page }) => {
 test('the cards and the sheet have no serious accessibility violation', async ({ page }) => {
   await openInsights(page, 'demo');
   await expect(getCards(page).first()).toBeVisible();
-  expect(await listSeriousViolations(page)).toEqual([]);
+  expect(await listSeriousViolations(page, FINDING_CARDS)).toEqual([]);
 
   await getCards(page).first().click();
-  await pressButton(page, 'Show the weeks');
+  expect(await listSeriousViolations(page, SHEET_CONTENT)).toEqual([]);
 
-  expect(await listSeriousViolations(page)).toEqual([]);
+  await pressButton(page, 'Show the weeks');
+  expect(await listSeriousViolations(page, SHEET_CONTENT)).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ScatterThumbnail } from '../../components/charts/ScatterThumbnail';
@@ -20,6 +20,9 @@ import type { UnitSettings } from '../../utils/units';
 import { buildScatterModel, FACTOR_COLORS } from './findingScatter';
 import { SignificanceBadge } from './SignificanceBadge';
 
+/** At normal text size. With less room, the scatter moves under the sentence. */
+const MIN_SENTENCE_WIDTH = 140;
+
 export interface FindingCardProps {
   finding: Finding;
   units: UnitSettings;
@@ -28,6 +31,7 @@ export interface FindingCardProps {
 
 export function FindingCard({ finding, units, onPress }: FindingCardProps): ReactElement {
   const unit = getDeltaUnit(finding, units);
+  const flexBasis = MIN_SENTENCE_WIDTH * useWindowDimensions().fontScale;
   return (
     <Touchable onPress={onPress}>
       <Card variant={finding.isSignificant ? 'hero' : 'plain'} style={styles.card}>
@@ -38,7 +42,7 @@ export function FindingCard({ finding, units, onPress }: FindingCardProps): Reac
           <SignificanceBadge finding={finding} />
         </View>
         <View style={styles.body}>
-          <AppText variant="bodyStrong" style={styles.sentence}>
+          <AppText variant="bodyStrong" style={[styles.sentence, { flexBasis }]}>
             {describeFinding(finding)}
           </AppText>
           <ScatterThumbnail model={buildScatterModel(finding)} />
@@ -70,6 +74,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  body: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  sentence: { flex: 1 },
+  body: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  sentence: { flexGrow: 1, flexShrink: 1 },
 });

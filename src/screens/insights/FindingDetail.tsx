@@ -23,6 +23,9 @@ import { buildScatterAxes, buildScatterModel } from './findingScatter';
 import { SignificanceBadge } from './SignificanceBadge';
 
 const CHART_HEIGHT_FRACTION = 0.27;
+const MIN_CHART_HEIGHT = 180;
+/** At normal text size. With less room, the tiles stack. */
+const MIN_TILE_WIDTH = 130;
 
 interface GroupTileProps {
   label: string;
@@ -31,8 +34,9 @@ interface GroupTileProps {
 }
 
 function GroupTile({ label, meanDelta, unit }: GroupTileProps): ReactElement {
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Card accessible variant="inset" style={styles.tile}>
+    <Card accessible variant="inset" style={[styles.tile, { flexBasis }]}>
       <AppText variant="caption" color={colors.textTertiary}>
         {label}
       </AppText>
@@ -47,7 +51,10 @@ export interface FindingDetailProps {
 }
 
 export function FindingDetail({ finding, unit }: FindingDetailProps): ReactElement {
-  const chartHeight = Math.round(useWindowDimensions().height * CHART_HEIGHT_FRACTION);
+  const chartHeight = Math.max(
+    MIN_CHART_HEIGHT,
+    useWindowDimensions().height * CHART_HEIGHT_FRACTION,
+  );
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const selectedPair = selectedIndex === null ? undefined : finding.pairs[selectedIndex];
   const model = buildScatterModel(finding);
@@ -116,6 +123,6 @@ const styles = StyleSheet.create({
   },
   chartCard: { gap: spacing.sm + 2, padding: spacing.md },
   readout: { paddingTop: spacing.sm + 2, borderTopWidth: 1, borderTopColor: colors.divider },
-  tiles: { flexDirection: 'row', gap: spacing.sm },
-  tile: { flex: 1, justifyContent: 'space-between', padding: spacing.md },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: { flexGrow: 1, flexShrink: 1, justifyContent: 'space-between', padding: spacing.md },
 });
