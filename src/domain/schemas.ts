@@ -43,7 +43,10 @@ function createChoiceSchema<const Options extends readonly (string | number)[]>(
 }
 
 function isStorableText(text: string, maxLength: number): boolean {
-  const isWithinLimit = text.length <= maxLength || countCharacters(text) <= maxLength;
+  // A character has at most two UTF-16 units, so a longer text is refused without being counted.
+  const isWithinLimit =
+    text.length <= maxLength ||
+    (text.length <= 2 * maxLength && countCharacters(text) <= maxLength);
   return isWithinLimit && !UNSTORABLE_CHARACTER_PATTERN.test(text);
 }
 

@@ -11,10 +11,13 @@ export type Timestamp = string;
 export type IsoTime = string;
 
 const TIMESTAMP_PATTERN =
-  /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
+  /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d{1,9})?(?:Z|[+-](?:0\d|1[0-4]):[0-5]\d)$/;
 
 export function isTimestamp(text: string): boolean {
-  return TIMESTAMP_PATTERN.test(text) && isIsoDate(getTimestampDate(text));
+  // Days up to 28 exist in every month. Skipping their calendar check speeds up a long import.
+  return (
+    TIMESTAMP_PATTERN.test(text) && (text.slice(8, 10) <= '28' || isIsoDate(getTimestampDate(text)))
+  );
 }
 
 export function getTimestampDate(timestamp: Timestamp): IsoDate {
