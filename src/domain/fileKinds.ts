@@ -65,6 +65,8 @@ const SIGNATURES: [FileKind, RegExp][] = [
   ['markup', /^\s*<[?!a-z]/i],
   // A CSV header may start with "[Date]", so "[" alone does not mean JSON.
   ['json', /^\s*(\{|\[\s*[[\]{"\d])/],
+  // A backup with stray text in front is reported as damaged, not read as CSV.
+  ['json', /"app"\s*:\s*"beltline"/],
 ];
 /* eslint-enable no-control-regex */
 

@@ -6,7 +6,7 @@ import { roundTo } from '../utils/formatNumber';
 import { mapInSlices, type ProgressListener } from '../utils/slices';
 import { convertFromMetric, type UnitSettings } from '../utils/units';
 import { PHASE_KIND_LABELS, WORKOUT_TYPE_LABELS } from './labels';
-import { getMeasureUnit, MEASURE_LABELS, MEASURES, type Measure } from './measures';
+import { getMeasureUnit, MEASURE_LABELS, MEASURE_LIMITS, MEASURES, type Measure } from './measures';
 import { computePhaseSpans, findPhaseSpan } from './phases';
 import {
   getRecordDate,
@@ -49,12 +49,15 @@ function roundMean(values: (number | null)[]): Cell {
 
 function createMeasureColumn(measure: Measure, units: UnitSettings): Column {
   const unit = getMeasureUnit(measure, units);
+  // 350 kg would round up to 771.62 lb, which is over the limit when the file is imported.
+  const scale = 10 ** DECIMAL_COUNT;
+  const maximum = Math.floor(convertFromMetric(MEASURE_LIMITS[measure].max, unit) * scale) / scale;
   return {
     header: `${MEASURE_LABELS[measure]} (${unit})`,
     getCell: day =>
       roundMean(
         day.measurements.map(({ [measure]: reading }) =>
-          reading === null ? null : convertFromMetric(reading, unit),
+          reading === null ? null : Math.min(convertFromMetric(reading, unit), maximum),
         ),
       ),
   };

@@ -13,6 +13,7 @@ test.each([
   ['a backup', '{"app":"beltline"}', 'json'],
   ['JSON after a byte order mark and blank lines', '\xef\xbb\xbf\r\n {}', 'json'],
   ['a JSON list', '[\n {"weight": 82}]', 'json'],
+  ['a backup after stray text', '// saved\n{"app": "beltline"}', 'json'],
   ['CSV', CSV, 'csv'],
   ['CSV with a bracketed header', '[Date];[Weight]\n', 'csv'],
   ['CSV in a legacy code page', 'Datum;K\xf6rperfett\n', 'csv'],

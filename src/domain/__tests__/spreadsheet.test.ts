@@ -1,5 +1,11 @@
+import fc from 'fast-check';
 import Papa from 'papaparse';
-import { buildRecordSet, METRIC_UNITS } from '../../../test/backups';
+import {
+  buildRecordSet,
+  METRIC_UNITS,
+  recordSetArbitrary,
+  unitsArbitrary,
+} from '../../../test/backups';
 import {
   buildMeal,
   buildMeasurement,
@@ -7,6 +13,7 @@ import {
   buildPhase,
   buildWorkout,
 } from '../../../test/builders';
+import { importCsv } from '../../../test/csv';
 import { serializeSpreadsheet } from '../spreadsheet';
 
 async function exportRows(records, units = METRIC_UNITS) {
@@ -97,3 +104,22 @@ test.each(['=1+1', '+1', '-2 kg', '@SUM(A1)', '\tx', ' =1+1', '=1+1\nsecond line
     expect(row['Mood notes']).toBe(`'${note}`);
   },
 );
+
+test('every exported measurement is already in the log when the file is imported', () =>
+  fc.assert(
+    fc.asyncProperty(recordSetArbitrary, unitsArbitrary, async (records, units) => {
+      const dayCount = new Set(records.measurements.map(({ date }) => date)).size;
+      fc.pre(dayCount > 0);
+
+      const result = await importCsv(await serializeSpreadsheet(records, units), {
+        stored: records,
+      });
+
+      expect(result).toMatchObject({
+        questionTitles: [],
+        unreadableRows: [],
+        newRecords: buildRecordSet(),
+      });
+      expect(result.fileRecords.measurements).toHaveLength(dayCount);
+    }),
+  ));

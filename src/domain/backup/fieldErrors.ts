@@ -1,9 +1,9 @@
 import type { JSONPath } from 'jsonc-parser';
 import { RECORD_NOUNS } from '../labels';
 import { COLLECTIONS } from '../records';
-import { BackupError } from './BackupError';
+import { BackupError, formatExcerpt } from './BackupError';
 import { BACKUP_SCHEMA_VERSION } from './format';
-import { findLineNumber, formatExcerpt } from './json';
+import { findLineNumber } from './json';
 
 /** A value that breaks a rule of the backup format. */
 export interface FieldIssue {

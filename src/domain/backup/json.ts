@@ -3,41 +3,50 @@
  * times slower than `JSON.parse` on Hermes, so it runs only to locate an error.
  */
 import { visit, type JSONPath, type JSONVisitor } from 'jsonc-parser/lib/esm/main.js';
-import { BackupError } from './BackupError';
+import { BackupError, formatExcerpt } from './BackupError';
 
 /** A backup has 3 levels. The rest leaves room for unknown keys. */
 const MAX_NESTING_DEPTH = 32;
 
-/**
- * Each of these characters makes a parser allocate, so their counts bound its memory. The limits
- * exceed the counts in a backup of the maximum file size.
- */
-const CHARACTER_LIMITS = { '[': 100_000, '{': 400_000, ',': 2_500_000, '\\': 2_500_000 };
+// These bound a parser's memory and time. An export of the maximum file size stays under both.
+const MAX_OPENING_BRACKET_COUNT = 400_000;
+/** Commas, line ends and escapes together. */
+const MAX_TOKEN_COUNT = 2_500_000;
 
 const TOO_COMPLEX = {
   title: "This isn't a Beltline backup",
   message: 'It is nested too deeply or holds too many values. Pick a file made by Export backup.',
 };
 
-function exceedsCount(text: string, character: string, limit: number): boolean {
+/** Stops counting just above `limit`. */
+function countOccurrences(text: string, characters: string[], limit: number): number {
   let count = 0;
-  let index = text.indexOf(character);
-  while (index !== -1 && count <= limit) {
-    count += 1;
-    index = text.indexOf(character, index + 1);
+  for (const character of characters) {
+    let index = text.indexOf(character);
+    while (index !== -1 && count <= limit) {
+      count += 1;
+      index = text.indexOf(character, index + 1);
+    }
   }
-  return count > limit;
+  return count;
 }
 
-/** Recurses at most `limit` levels. */
-function exceedsDepth(value: unknown, limit: number): boolean {
-  if (typeof value !== 'object' || value === null) {
-    return false;
+function isContainer(value: unknown): value is object {
+  return typeof value === 'object' && value !== null;
+}
+
+/** Descends level by level, and stops when too few of the text's brackets remain to exceed it. */
+function exceedsMaxDepth(root: unknown, openingBracketCount: number): boolean {
+  let containers = [root].filter(isContainer);
+  let remainingCount = openingBracketCount;
+  for (let depth = 1; depth <= MAX_NESTING_DEPTH; depth++) {
+    remainingCount -= containers.length;
+    if (depth + remainingCount <= MAX_NESTING_DEPTH) {
+      return false;
+    }
+    containers = containers.flatMap(container => Object.values(container)).filter(isContainer);
   }
-  return (
-    limit === 0 ||
-    Object.values(value).some(child => typeof child === 'object' && exceedsDepth(child, limit - 1))
-  );
+  return containers.length > 0;
 }
 
 function visitJson(text: string, visitor: JSONVisitor): void {
@@ -71,17 +80,11 @@ function throwSyntaxError(text: string): never {
   throw new BackupError({ title, message: `It isn't valid JSON. ${remedy}` });
 }
 
-const EXCERPT_LENGTH = 40;
-
-/** Quotes the start of `text` for an error message. */
-export function formatExcerpt(text: string): string {
-  return `“${text.slice(0, EXCERPT_LENGTH)}${text.length > EXCERPT_LENGTH ? '…' : ''}”`;
-}
-
 /** Throws `BackupError` when `text` is not JSON or exceeds a limit. */
 export function parseJson(text: string): unknown {
-  const limits = Object.entries(CHARACTER_LIMITS);
-  if (limits.some(([character, limit]) => exceedsCount(text, character, limit))) {
+  const openingBracketCount = countOccurrences(text, ['[', '{'], MAX_OPENING_BRACKET_COUNT);
+  const tokenCount = countOccurrences(text, [',', '\n', '\\'], MAX_TOKEN_COUNT);
+  if (openingBracketCount > MAX_OPENING_BRACKET_COUNT || tokenCount > MAX_TOKEN_COUNT) {
     throw new BackupError(TOO_COMPLEX);
   }
   let value: unknown;
@@ -90,7 +93,7 @@ export function parseJson(text: string): unknown {
   } catch {
     throwSyntaxError(text);
   }
-  if (exceedsDepth(value, MAX_NESTING_DEPTH)) {
+  if (exceedsMaxDepth(value, openingBracketCount)) {
     throw new BackupError(TOO_COMPLEX);
   }
   return value;

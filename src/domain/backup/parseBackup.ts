@@ -84,11 +84,13 @@ function createRecordParser(
     if (date > latestDate) {
       throwIssue(index, dateField, `a date no later than ${latestDate}`, date);
     }
-    if (hasUniqueDates && dates.has(date)) {
+    if (dates.has(date)) {
       throwIssue(index, dateField, 'a date that is not used earlier in the list', date);
     }
     ids.add(record.id);
-    dates.add(date);
+    if (hasUniqueDates) {
+      dates.add(date);
+    }
     return record;
   };
 }
@@ -100,6 +102,10 @@ export async function parseBackup(
   onProgress?: ProgressListener,
 ): Promise<Backup> {
   const text = fileText.replace(/^\uFEFF/, '');
+  // Another app's export can be large, and is refused without being parsed.
+  if (!text.includes('"app"')) {
+    throw createFieldError('{}', { path: ['app'], expected: 'this field', received: undefined });
+  }
   // Object() boxes a primitive root, which is then reported as lacking "app".
   const result = v.safeParse(fileSchema, Object(parseJson(text)), PARSE_CONFIG);
   if (!result.success) {

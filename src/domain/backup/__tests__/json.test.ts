@@ -25,12 +25,15 @@ test.each([
   expect(() => parseJson(text)).toThrow(TOO_COMPLEX);
 });
 
-test.each(['[', '{"a":', '0,', '\\n'])('32 MB of %s is refused without being parsed', unit => {
-  const parse = jest.spyOn(JSON, 'parse');
+test.each(['[', '{"a":', '0,', '\n', '\\n'])(
+  '32 MB of %j is refused without being parsed',
+  unit => {
+    const parse = jest.spyOn(JSON, 'parse');
 
-  expect(() => parseJson(fillMaximumSize(unit))).toThrow(TOO_COMPLEX);
-  expect(parse).not.toHaveBeenCalled();
-});
+    expect(() => parseJson(fillMaximumSize(unit))).toThrow(TOO_COMPLEX);
+    expect(parse).not.toHaveBeenCalled();
+  },
+);
 
 test('brackets inside text do not count as nesting', () => {
   const note = '[{'.repeat(140);

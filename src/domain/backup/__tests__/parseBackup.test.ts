@@ -152,7 +152,7 @@ test('a newer version is reported before any other error', async () => {
   });
 });
 
-test.each(['{}', '[]', 'null', '7', '{"app":"other"}'])('%s is not a backup', async text => {
+test.each(['{}', '[]', 'null', '"app"', '{"app":"other"}'])('%s is not a backup', async text => {
   await expect(parseBackup(text, TODAY)).rejects.toMatchObject({
     title: "This isn't a Beltline backup",
   });

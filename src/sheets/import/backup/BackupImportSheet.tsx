@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { ProgressBar } from '../../../components/ProgressBar';
-import { RetryCard } from '../../../components/RetryCard';
 import { loadRecordSet } from '../../../db/queries';
 import { BackupError } from '../../../domain/backup/BackupError';
 import { parseBackup } from '../../../domain/backup/parseBackup';
 import { previewRestore } from '../../../domain/backup/restore';
 import { useRepo, useToday } from '../../../hooks/contexts';
 import { useTask } from '../../../hooks/useTask';
-import { SheetLayout } from '../../SheetLayout';
+import { PendingImportSheet } from '../PendingImportSheet';
 import { RefusedFileSheet } from '../RefusedFileSheet';
 import { RestorePrompt } from './RestorePrompt';
 
@@ -20,10 +18,11 @@ export interface BackupImportSheetProps {
 export function BackupImportSheet({ fileName, text }: BackupImportSheetProps): ReactElement {
   const repo = useRepo();
   const today = useToday();
-  const { query, progress } = useTask(async onProgress => {
+  const task = useTask(async onProgress => {
     const backup = await parseBackup(text, today, onProgress);
     return previewRestore(backup, await loadRecordSet(repo));
   });
+  const { query } = task;
 
   if (query.error instanceof BackupError) {
     return <RefusedFileSheet fileName={fileName} refusal={query.error} />;
@@ -31,17 +30,5 @@ export function BackupImportSheet({ fileName, text }: BackupImportSheetProps): R
   if (query.isSuccess) {
     return <RestorePrompt fileName={fileName} preview={query.data} />;
   }
-  return (
-    <SheetLayout title={`Import ${fileName}`}>
-      {query.isError ? (
-        <RetryCard
-          title="Couldn't compare it with your log"
-          message="Nothing has been changed or erased."
-          onRetry={() => query.refetch()}
-        />
-      ) : (
-        <ProgressBar label="Checking the backup" fraction={progress} />
-      )}
-    </SheetLayout>
-  );
+  return <PendingImportSheet fileName={fileName} label="Checking the backup" task={task} />;
 }
