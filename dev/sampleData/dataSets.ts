@@ -13,7 +13,9 @@ export const DATA_SET_NAMES = [
   'one-entry',
   'sparse',
   'demo',
+  'one-year',
   'ten-years',
+  'twenty-years',
   'extremes',
 ] as const;
 
@@ -51,6 +53,11 @@ function removeLaterEntries(records: RecordSet, now: Date): RecordSet {
     moods: records.moods.filter(record => getRecordDate(record) < today),
     phases: records.phases,
   };
+}
+
+function generateYears(yearCount: number, now: Date): RecordSet {
+  const options = { lastDate: toLocalDate(now), dayCount: yearCount * 365, seed: 1 };
+  return removeLaterEntries(generateHistory(options), now);
 }
 
 /** A lifter who measures once a week and logs little else. */
@@ -104,8 +111,12 @@ function generateRecords(name: DataSetName, now: Date): Partial<RecordSet> {
       return generateSparse(today);
     case 'demo':
       return removeLaterEntries(generateDemo(today), now);
+    case 'one-year':
+      return generateYears(1, now);
     case 'ten-years':
-      return removeLaterEntries(generateHistory({ lastDate: today, dayCount: 3650, seed: 1 }), now);
+      return generateYears(10, now);
+    case 'twenty-years':
+      return generateYears(20, now);
     case 'extremes':
       return generateExtremes(today);
   }

@@ -32,6 +32,8 @@ export function createPreviewServices(scenario: Scenario): Services {
       const repo = await openBrowserRepo({ isPersistent, isFresh: true });
       await preferences.clear();
       await repo.write(createDataSet(scenario.data, scenario.units, clock.getNow()));
+      // The benchmark measures start-up from this mark.
+      performance.mark('database-open');
       return repo;
     }),
     clock,

@@ -17,8 +17,9 @@ import { colors, spacing } from '../../theme';
 import type { IsoDate } from '../../utils/dates';
 import { formatDate } from '../../utils/formatDate';
 import { JumpToDateSheet } from './JumpToDateSheet';
+import type { LogFilter } from './loadLogPage';
 import { LogList } from './LogList';
-import { useLogItems, type LogFilter } from './useLogItems';
+import { useLogItems } from './useLogItems';
 
 const FILTER_CHOICES: Choice<LogFilter>[] = [
   { value: 'all', label: 'All' },
