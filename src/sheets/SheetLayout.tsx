@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     marginTop: spacing.sm,
     marginBottom: spacing.md,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: spacing.md, paddingHorizontal: SCREEN_MARGIN },
   footer: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.md },
 });
