@@ -2,7 +2,7 @@
  * What a header means. A header matches only when all of it, less its unit, is a listed name, so
  * "Goal weight" and "Subcutaneous fat" match nothing.
  */
-import { parseUnit, type UnitName } from './quantities';
+import { parseUnit, UNITS, type UnitName } from './quantities';
 
 /** Comma-separated names. Letter case, spaces and punctuation are ignored. */
 const COLUMN_NAMES = {
@@ -15,8 +15,8 @@ const COLUMN_NAMES = {
   duration: 'duration, workout duration, dauer, durée, duración, durata, duração, duur',
 
   bodyWeight: `body weight, bw, body mass, scale weight, actual weight, morning weight,
-    daily weight, weigh, körpergewicht, koerpergewicht, poids corporel, peso corporal,
-    lichaamsgewicht, kroppsvikt, 体重, 體重, 체중`,
+    daily weight, weigh, weight/body mass, körpergewicht, koerpergewicht, poids corporel,
+    peso corporal, lichaamsgewicht, kroppsvikt, 体重, 體重, 체중`,
   /** Body weight or a lifted load, depending on the other columns. */
   weight: 'weight, wt, gewicht, poids, peso, vikt, vekt, vægt, paino, waga, hmotnost, вес',
   waist: `waist, waist circumference, waist size, waistline, taille, taillenumfang, tour de taille,
@@ -35,7 +35,7 @@ const COLUMN_NAMES = {
     exercice, nom de l'exercice, ejercicio, nombre del ejercicio, esercizio, exercício, oefening`,
   repetitions: `reps, rep, repetitions, sets, set, set order, set index, wiederholungen, wiederh,
     wdh, répétitions, réps, repeticiones, ripetizioni, repetições, herhalingen`,
-  workoutName: `workout name, workout, title, routine, workout-name, nom de l'entraînement,
+  workoutName: `workout name, title, routine, nom de l'entraînement,
     nombre del entrenamiento`,
   mood: 'mood, mood score, stimmung, humeur, ánimo, estado de ánimo, umore, humor',
 
@@ -43,7 +43,7 @@ const COLUMN_NAMES = {
     kommentare, bemerkung, commentaire, commentaires, nota, notas, comentarios, commenti,
     opmerkingen, measurement notes`,
   person: `person, family members, family member, member, user, user name, user id, profile, name,
-    nickname, benutzer, familienmitglieder, utilisateur, usuario`,
+    nickname, who, athlete, client, benutzer, familienmitglieder, nom, utilisateur, nombre, usuario`,
   measureName: 'measurement, measurement type, measurement name, measure, metric, type',
   value: 'value, amount, quantity, wert, valeur, valor',
   unit: 'unit, units, weight unit, waist unit, einheit, unité, unidad',
@@ -65,7 +65,6 @@ const WORD_PATTERN = /%|[a-z\d\u0400-\u04FF\u3040-\uD7A3]+/g;
 function splitWords(text: string): string[] {
   const spacedText = text
     .replace(APPLE_HEALTH_PREFIX_PATTERN, '')
-    .normalize('NFKC')
     .replace(/([a-z])([A-Z])/g, '$1 $2');
   return spacedText.toLowerCase().replace(ACCENTED_LETTER_PATTERN, '').match(WORD_PATTERN) ?? [];
 }
@@ -76,9 +75,8 @@ const ROLES_BY_NAME = new Map(
   ),
 );
 
-/** Returns null when `words` name no unit or several, as "Weight (kg/lb)" does. */
-function findUnit(words: string[]): UnitName | null {
-  const units = words.flatMap(word => parseUnit(word) ?? []);
+/** Returns null when there is no unit or several, as in "Weight (kg/lb)". */
+function selectUnit(units: UnitName[]): UnitName | null {
   // In "Weight in kg", "in" is a preposition.
   const [unit, ...others] = units.length > 1 ? units.filter(other => other !== 'in') : units;
   return unit !== undefined && others.every(other => other === unit) ? unit : null;
@@ -87,5 +85,9 @@ function findUnit(words: string[]): UnitName | null {
 export function parseHeader(header: string): HeaderMeaning {
   const words = splitWords(header);
   const name = words.filter(word => parseUnit(word) === null).join('');
-  return { role: ROLES_BY_NAME.get(name) ?? null, unit: findUnit(words) };
+  const units = words.flatMap(word => parseUnit(word) ?? []);
+  const role = ROLES_BY_NAME.get(name) ?? null;
+  // Only a duration has a time unit. In "Min weight", "min" is part of the name.
+  const isMisread = role !== 'duration' && units.some(unit => UNITS[unit].dimension === 'time');
+  return { role: isMisread ? null : role, unit: selectUnit(units) };
 }

@@ -1,7 +1,8 @@
+import { joinDetails } from '../entry/describeEntry';
 import { COLLECTION_FIELDS, getMappedColumn, type Field, type Mapping } from './mapping';
 import { parseQuantity, UNITS, type UnitName } from './quantities';
 import { DATE_ORDER_LABELS } from './questions';
-import { getColumnLabel, type Column, type Table } from './table';
+import { getColumnLabel, quoteCell, type Column, type Table } from './table';
 
 /** The preview lists these only when they have a column. */
 const OPTIONAL_FIELDS: Field[] = ['endTime', 'note', 'person'];
@@ -42,6 +43,10 @@ export function describeField(table: Table, mapping: Mapping, field: Field): str
   if (column === undefined) {
     return null;
   }
-  const reading = describeReading(mapping, field, column);
-  return reading ? `${getColumnLabel(column)} · ${reading}` : getColumnLabel(column);
+  const [sample] = column.header === '' ? column.samples : [];
+  return joinDetails([
+    getColumnLabel(column),
+    sample !== undefined && quoteCell(sample),
+    describeReading(mapping, field, column) ?? null,
+  ]);
 }

@@ -1,9 +1,8 @@
-/** Each function returns a test for whether an imported record is already in the log. */
-import { toDayNumber } from '../../utils/dates';
+/** Each exported function returns a test for whether an imported record is already in the log. */
+import { group, mean } from 'd3-array';
 import { roundTo } from '../../utils/formatNumber';
 import { getTimestampDate } from '../../utils/timestamps';
 import { convertFromMetric, LENGTH_UNITS, WEIGHT_UNITS, type Unit } from '../../utils/units';
-import { computeDailyValues } from '../dailyValues';
 import { MEASURES, type Measure } from '../measures';
 import type { Measurement, Mood, Workout } from '../records';
 
@@ -16,33 +15,30 @@ const DISPLAY_UNITS: Record<Measure, readonly Unit[]> = {
   bodyFatPct: ['%'],
 };
 
-function listDisplayKeys(measure: Measure, dayNumber: number, value: number): string[] {
-  return DISPLAY_UNITS[measure].map(
-    unit =>
-      `${dayNumber} ${roundTo(convertFromMetric(value, unit), DISPLAY_DECIMAL_COUNT)} ${unit}`,
+function isEqualOnDisplay(measure: Measure, first: number, second: number): boolean {
+  const toDisplayValue = (value: number, unit: Unit): number =>
+    roundTo(convertFromMetric(value, unit), DISPLAY_DECIMAL_COUNT);
+  return DISPLAY_UNITS[measure].some(
+    unit => toDisplayValue(first, unit) === toDisplayValue(second, unit),
+  );
+}
+
+function hasValue(day: readonly Measurement[], measure: Measure, value: number): boolean {
+  const isEqual = (stored: number | null | undefined): boolean =>
+    typeof stored === 'number' && isEqualOnDisplay(measure, stored, value);
+  return (
+    day.some(record => isEqual(record[measure])) || isEqual(mean(day, record => record[measure]))
   );
 }
 
 /** Each value must equal, at display precision, a stored reading of its day or that day's mean. */
 export function matchMeasurements(stored: Measurement[]): (imported: Measurement) => boolean {
-  const listReadingKeys = (measurement: Measurement, measure: Measure): string[] => {
-    const value = measurement[measure];
-    return value === null ? [] : listDisplayKeys(measure, toDayNumber(measurement.date), value);
-  };
-  const storedKeys = new Set(
-    MEASURES.flatMap(measure => [
-      ...stored.flatMap(measurement => listReadingKeys(measurement, measure)),
-      ...computeDailyValues(stored, measure).flatMap(({ dayNumber, value }) =>
-        listDisplayKeys(measure, dayNumber, value),
-      ),
-    ]),
-  );
+  const storedByDate = group(stored, measurement => measurement.date);
   return imported =>
-    MEASURES.every(
-      measure =>
-        imported[measure] === null ||
-        listReadingKeys(imported, measure).some(key => storedKeys.has(key)),
-    );
+    MEASURES.every(measure => {
+      const value = imported[measure];
+      return value === null || hasValue(storedByDate.get(imported.date) ?? [], measure, value);
+    });
 }
 
 export function matchWorkouts(stored: Workout[]): (imported: Workout) => boolean {

@@ -71,7 +71,8 @@ export function getMappedColumn(table: Table, mapping: Mapping, field: Field): C
 
 /** Returns true for a training log with one row per set. */
 export function isSetLog(table: Table): boolean {
-  return hasRole(table, 'exercise') && hasRole(table, 'repetitions');
+  const hasName = hasRole(table, 'exercise') || hasRole(table, 'workoutName');
+  return hasName && hasRole(table, 'repetitions');
 }
 
 /** Returns the columns that `field` may use. A load, a trend or a fat mass is never a body weight. */

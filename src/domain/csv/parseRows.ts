@@ -1,4 +1,4 @@
-import { greatest } from 'd3-array';
+import { greatest, sum } from 'd3-array';
 import Papa from 'papaparse';
 import { mapInSlices, type ProgressListener } from '../../utils/slices';
 import { parseHeader } from './columnNames';
@@ -12,9 +12,14 @@ const SAMPLE_LINE_COUNT = 30;
 const SAMPLE_MAX_LENGTH = 8192;
 /** Also the most lines that one quoted cell can span. */
 const BATCH_LINE_COUNT = 200;
+const BLANK_ROW_PATTERN = /^[\s–—-]*$/;
 
-function isMeaningfulCell(cell: string): boolean {
-  return parseQuantity(cell) !== null || isDateCell(cell) || parseHeader(cell).role !== null;
+/** A date counts double, because a wrong delimiter can cut one into a number. */
+function scoreCell(cell: string): number {
+  if (isDateCell(cell)) {
+    return 2;
+  }
+  return parseQuantity(cell) !== null || parseHeader(cell).role !== null ? 1 : 0;
 }
 
 /**
@@ -22,14 +27,13 @@ function isMeaningfulCell(cell: string): boolean {
  * compares row lengths, which title rows and decimal commas mislead.
  */
 function detectDelimiter(lines: readonly string[]): string {
-  const filledLines = lines.filter(line => /\w/.test(line));
+  const filledLines = lines.slice(0, BATCH_LINE_COUNT).filter(line => /\w/.test(line));
   const sample = filledLines.slice(0, SAMPLE_LINE_COUNT).join('\n').slice(0, SAMPLE_MAX_LENGTH);
-  const countMeaningfulCells = (delimiter: string): number =>
-    Papa.parse<string[]>(sample, { delimiter })
-      .data.filter(cells => cells.length > 1)
-      .flat()
-      .filter(isMeaningfulCell).length;
-  return greatest(DELIMITERS, countMeaningfulCells) ?? ',';
+  function scoreDelimiter(delimiter: string): number {
+    const { data } = Papa.parse<string[]>(sample, { delimiter });
+    return sum(data.filter(cells => cells.length > 1).flat(), scoreCell);
+  }
+  return greatest(DELIMITERS, scoreDelimiter) ?? ',';
 }
 
 /**
@@ -55,7 +59,7 @@ export async function parseRows(text: string, onProgress?: ProgressListener): Pr
     }
     parseBatch(lines.slice(index, index + BATCH_LINE_COUNT), delimiter).forEach(cells => {
       const content = cells.join('');
-      if (content.trim() !== '') {
+      if (!BLANK_ROW_PATTERN.test(content)) {
         rows.push({ line: parsedLineCount + 1, cells });
       }
       parsedLineCount += content.split('\n').length;

@@ -42,7 +42,7 @@ export interface ImportPlan {
 }
 
 const SKIPPED_TABLE_REASON =
-  'A table with other columns starts here. Save it as its own file to import it.';
+  'A table with other columns starts here, so the rows under it are left out too.';
 
 async function buildPreview<Fields extends RecordFields<RecordOf<CsvCollection>>>(
   { results, unreadableRows }: Conversion<Fields>,

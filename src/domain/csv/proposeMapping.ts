@@ -3,6 +3,7 @@ import { MEASURES } from '../measures';
 import type { ColumnRole } from './columnNames';
 import { isDateCell } from './dateCells';
 import {
+  acceptsUnit,
   assignColumn,
   COLLECTION_FIELDS,
   describeMissingColumn,
@@ -11,7 +12,7 @@ import {
   type Field,
   type Mapping,
 } from './mapping';
-import { parseQuantity } from './quantities';
+import { parseQuantity, parseUnit } from './quantities';
 import { hasRole, type Column, type Table } from './table';
 
 /** The roles that can fill each field, best first. */
@@ -27,6 +28,9 @@ const FIELD_ROLES: Record<Field, ColumnRole[]> = {
   person: ['person'],
 };
 
+/** Matches the training columns that the table of names lacks, such as "Reps completed". */
+const TRAINING_HEADER_PATTERN = /exercise|(^|[^a-z])(reps|rpe|rir|1rm)($|[^a-z])/i;
+
 function holdsDates({ samples }: Column): boolean {
   return samples.filter(isDateCell).length * 2 > samples.length;
 }
@@ -34,7 +38,12 @@ function holdsDates({ samples }: Column): boolean {
 /** Beside exercises "Weight" may be a load, and beside carbohydrates "Fat" is food. */
 function isMisleading(table: Table, { role, unit }: Column): boolean {
   if (role === 'weight') {
-    return hasRole(table, 'exercise') || hasRole(table, 'repetitions');
+    return table.columns.some(
+      other =>
+        other.role === 'exercise' ||
+        other.role === 'repetitions' ||
+        TRAINING_HEADER_PATTERN.test(other.header),
+    );
   }
   return role === 'fat' && (unit === 'g' || hasRole(table, 'carbohydrates'));
 }
@@ -87,14 +96,13 @@ function isAmbiguous(table: Table, field: Field): boolean {
   return hasTwin || (field === 'weightKg' && first === undefined && hasRole(table, 'weight'));
 }
 
-/** Returns the only unnamed column of numbers, which is probably the weight. */
+/** Returns the only column of numbers that is unnamed or named "Value" or "kg": probably the weight. */
 function suggestWeightColumn(table: Table): Column | undefined {
-  const [column, ...others] = table.columns.filter(
-    candidate =>
-      (candidate.header === '' || candidate.role === 'value') &&
-      !holdsDates(candidate) &&
-      candidate.samples.some(sample => parseQuantity(sample) !== null),
-  );
+  const isUnnamed = ({ header, role }: Column): boolean =>
+    header === '' || role === 'value' || acceptsUnit('weightKg', parseUnit(header));
+  const holdsNumbers = (column: Column): boolean =>
+    !holdsDates(column) && column.samples.some(sample => parseQuantity(sample) !== null);
+  const [column, ...others] = table.columns.filter(isUnnamed).filter(holdsNumbers);
   return others.length === 0 ? column : undefined;
 }
 

@@ -100,12 +100,16 @@ function askDateOrder(evidence: DateOrderEvidence | null, mapping: Mapping): Que
   return [{ field: 'date', title, message: 'Every date in the file is read that way.', answers }];
 }
 
+function isBareNumber(cell: string): boolean {
+  const quantity = parseQuantity(cell);
+  return quantity?.unit === null && quantity.amount > 0;
+}
+
 function askUnit(table: Table, mapping: Mapping, field: QuantityField): Question[] {
   const column = getMappedColumn(table, mapping, field);
-  const hasBareNumber = (row: Row): boolean => {
-    const quantity = parseQuantity(getCell(row, column?.index));
-    return quantity?.unit === null && quantity.amount > 0 && !findRowUnit(table, row, field);
-  };
+  const bareNumbers = new Set(listDistinctCells(table.rows, column?.index).filter(isBareNumber));
+  const hasBareNumber = (row: Row): boolean =>
+    bareNumbers.has(getCell(row, column?.index)) && !findRowUnit(table, row, field);
   const exampleRow = column && table.rows.find(hasBareNumber);
   if (!exampleRow) {
     return [];

@@ -96,7 +96,7 @@ export function findRowUnit(table: Table, row: Row, field: QuantityField): UnitN
 function isSplitNumber(table: Table, row: Row, index: number): boolean {
   return (
     row.cells.length > table.columns.length &&
-    /^\d+,\d\d?$/.test(`${getCell(row, index)},${getCell(row, index + 1)}`)
+    /^\d+,\d\d?(?![\d.,:/-])/.test(`${getCell(row, index)},${getCell(row, index + 1)}`)
   );
 }
 

@@ -19,7 +19,10 @@ function describeColumn(header: string, index: number, rows: readonly Row[]): Co
   const samples: string[] = [];
   for (const row of rows) {
     const cell = getCell(row, index);
-    if (cell !== '' && samples.push(cell) === SAMPLE_COUNT) {
+    if (cell !== '') {
+      samples.push(cell);
+    }
+    if (samples.length === SAMPLE_COUNT) {
       break;
     }
   }

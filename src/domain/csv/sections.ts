@@ -59,22 +59,28 @@ export interface Section {
   skippedHeaders: Row[];
 }
 
-/** Returns the rows under `header` and under its repetitions. Fitbit appends unrelated tables. */
+/**
+ * Returns the rows under `header` and under its repetitions. Another header starts a table that is
+ * skipped, and reported unless it is titled and unrelated, as Fitbit's "Activities" is.
+ */
 export async function selectSection(rows: readonly Row[], header: Row): Promise<Section> {
   const getKey = (row: Row): string => row.cells.join().toLowerCase();
   const section: Section = { rows: [], skippedHeaders: [] };
   let isInSection = true;
+  let previousRow = header;
 
   await mapInSlices(rows.slice(rows.indexOf(header) + 1), row => {
     const isHeader = isTextRow(row) && countFilledCells(row) > 1 && namesRole(row, DATE_ROLES);
     if (isHeader) {
       isInSection = getKey(row) === getKey(header);
-      if (!isInSection && namesRole(row, DATA_ROLES)) {
+      const isUnrelated = isTitleRow(previousRow) && !namesRole(row, DATA_ROLES);
+      if (!isInSection && !isUnrelated) {
         section.skippedHeaders.push(row);
       }
     } else if (isInSection) {
       section.rows.push(row);
     }
+    previousRow = row;
   });
   return section;
 }

@@ -29,7 +29,7 @@ export interface Table {
   rows: Row[];
   /** True when each row holds one reading, so that several rows form one measurement. */
   isPivoted: boolean;
-  /** The header rows of further tables in the file that hold importable data. */
+  /** The header rows of the file's other tables that the user is told about. */
   skippedHeaders: Row[];
 }
 

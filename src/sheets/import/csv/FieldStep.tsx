@@ -46,10 +46,24 @@ export function FieldStep({
 
   return (
     <SheetLayout
-      title={`${FIELD_LABELS[field]} column`}
+      title={FIELD_LABELS[field]}
       action={null}
       footer={<Button label="Done" onPress={onDone} />}
     >
+      {questions
+        .filter(question => question.field === field)
+        .map(({ title, answers }) => (
+          <Fragment key={title}>
+            <AppText variant="bodyStrong">{title}</AppText>
+            <ChipGroup
+              label={title}
+              choices={answers.map(({ label }, index) => ({ value: index, label }))}
+              value={answers.findIndex(answer => answer.isSelected)}
+              onChange={index => onChange(answers[index]?.patch ?? {})}
+            />
+          </Fragment>
+        ))}
+      <AppText variant="bodyStrong">Which column holds it?</AppText>
       <View role="radiogroup" aria-label="Column">
         <RowGroup variant="inset">
           {listAssignableColumns(table, field).map(column => (
@@ -68,19 +82,6 @@ export function FieldStep({
           />
         </RowGroup>
       </View>
-      {questions
-        .filter(question => question.field === field)
-        .map(({ title, answers }) => (
-          <Fragment key={title}>
-            <AppText variant="bodyStrong">{title}</AppText>
-            <ChipGroup
-              label={title}
-              choices={answers.map(({ label }, index) => ({ value: index, label }))}
-              value={answers.findIndex(answer => answer.isSelected)}
-              onChange={index => onChange(answers[index]?.patch ?? {})}
-            />
-          </Fragment>
-        ))}
     </SheetLayout>
   );
 }

@@ -16,7 +16,6 @@ import {
   SAVE_FAILED_MESSAGE,
   WORKOUT_TYPE_LABELS,
 } from '../../../domain/labels';
-import { NOTE_MAX_LENGTH } from '../../../domain/notes';
 import { useServices } from '../../../hooks/contexts';
 import { useSheetDismissal } from '../../../hooks/useSheetDismissal';
 import { useWriteChanges } from '../../../hooks/useWriteChanges';
@@ -44,7 +43,7 @@ export interface PreviewStepProps {
 export function PreviewStep(props: PreviewStepProps): ReactElement {
   const { title, table, mapping, preview, isStale, onEditField, onShowColumns } = props;
   const { collection, workoutType } = mapping;
-  const { fileRecords, newRecords, unreadableRows, shortenedNoteCount } = preview;
+  const { fileRecords, newRecords, unreadableRows } = preview;
   const { haptics } = useServices();
   const writeChanges = useWriteChanges();
   const [isListingRows, setIsListingRows] = useState(false);
@@ -84,11 +83,6 @@ export function PreviewStep(props: PreviewStepProps): ReactElement {
               {formatCount(unreadableRows.length, 'row')} can't be read · View
             </AppText>
           </Touchable>
-        )}
-        {shortenedNoteCount > 0 && (
-          <AppText variant="caption" color={colors.textSecondary}>
-            {formatCount(shortenedNoteCount, 'note')} shortened to {NOTE_MAX_LENGTH} characters
-          </AppText>
         )}
       </View>
       {save.isError && <ErrorText message={SAVE_FAILED_MESSAGE} />}
@@ -133,5 +127,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     paddingHorizontal: spacing.xs,
   },
-  link: { justifyContent: 'center' },
+  link: { justifyContent: 'center', marginVertical: -spacing.sm },
 });

@@ -7,10 +7,11 @@ import { Figure } from '../../../components/Figure';
 import type { CsvCollection } from '../../../domain/csv/mapping';
 import type { ImportPreview } from '../../../domain/csv/planImport';
 import { RECORD_NOUNS } from '../../../domain/labels';
+import { NOTE_MAX_LENGTH } from '../../../domain/notes';
 import { useSettings } from '../../../hooks/contexts';
 import { colors, spacing } from '../../../theme';
 import { formatDateRange } from '../../../utils/formatDate';
-import { formatInteger } from '../../../utils/formatNumber';
+import { formatCount, formatInteger } from '../../../utils/formatNumber';
 import { buildPreviewChart } from './previewChart';
 
 const CHART_HEIGHT = 84;
@@ -23,7 +24,7 @@ export interface PreviewSummaryProps {
 /** The count, the date span and a chart of everything that the file holds. */
 export function PreviewSummary({ collection, preview }: PreviewSummaryProps): ReactElement {
   const units = useSettings();
-  const { fileRecords, dateRange } = preview;
+  const { fileRecords, dateRange, shortenedNoteCount } = preview;
   const count = fileRecords[collection].length;
   const chart = useMemo(
     () => dateRange && buildPreviewChart(collection, fileRecords, dateRange, units),
@@ -45,6 +46,11 @@ export function PreviewSummary({ collection, preview }: PreviewSummaryProps): Re
             {chart.caption}
           </AppText>
         </View>
+      )}
+      {shortenedNoteCount > 0 && (
+        <AppText variant="caption" color={colors.textWarning}>
+          {formatCount(shortenedNoteCount, 'note')} shortened to {NOTE_MAX_LENGTH} characters
+        </AppText>
       )}
     </Card>
   );
