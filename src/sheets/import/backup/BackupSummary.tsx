@@ -56,7 +56,7 @@ export function BackupSummary({ preview }: BackupSummaryProps): ReactElement {
         <View aria-hidden style={styles.row}>
           <View style={styles.labelCell} />
           <Cell variant="footnoteStrong">Backup</Cell>
-          <Cell variant="footnoteStrong">This phone</Cell>
+          <Cell variant="footnoteStrong">Phone</Cell>
         </View>
         {preview.counts.map(({ collection, fileCount, storedCount }) => (
           <View
