@@ -104,7 +104,7 @@ describe('cards', () => {
   test.each([
     ['cm', 'Lower weeks +0.02 · higher weeks −0.57 cm'],
     ['in', 'Lower weeks +0.01 · higher weeks −0.22 in'],
-  ] as const)('the group means are in %s', async (lengthUnit, expectedText) => {
+  ] as const)('the group means follow the length unit (%s)', async (lengthUnit, expectedText) => {
     await renderInsights({ ...REFERENCE_OPTIONS, settings: { lengthUnit } });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
