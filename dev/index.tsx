@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import { App } from '../App';
+import { matchPhoneAccessibility } from './matchPhoneAccessibility';
 import { PhoneFrame } from './PhoneFrame';
 import { parseScenario } from './scenario';
 import { createPreviewServices } from './services/createPreviewServices';
@@ -29,4 +30,5 @@ function createPage(search: string): ReactElement {
 
 const initialSearch = location.search;
 removeDataParameter();
+matchPhoneAccessibility();
 createRoot(document.getElementById('root') as HTMLElement).render(createPage(initialSearch));

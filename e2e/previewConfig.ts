@@ -20,6 +20,7 @@ export function createPreviewConfig(): PlaywrightTestConfig {
     },
     use: {
       baseURL: ORIGIN,
+      actionTimeout: 30_000,
       viewport: { width: 390, height: 844 },
       locale: 'en-GB',
       timezoneId: 'Europe/London',
