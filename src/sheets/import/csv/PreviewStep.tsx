@@ -127,5 +127,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     paddingHorizontal: spacing.xs,
   },
-  link: { justifyContent: 'center', marginVertical: -spacing.sm },
+  link: { justifyContent: 'center' },
 });

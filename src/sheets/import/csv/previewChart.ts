@@ -1,4 +1,5 @@
 import { group, max, mean, range as createRange } from 'd3-array';
+import { computeDomain } from '../../../components/charts/plot';
 import {
   buildValueLine,
   computeLineDomain,
@@ -15,11 +16,13 @@ import { formatCount, formatDecimal } from '../../../utils/formatNumber';
 import type { UnitSettings } from '../../../utils/units';
 
 const MAX_BAR_COUNT = 40;
+/** Keeps the bars of a short file narrow. */
+const MIN_BAR_SPAN_DAYS = 14;
 const MAX_DOT_COUNT = 200;
 const MAX_MOOD_SCORE = 5;
 
 export interface PreviewChart {
-  /** Null when the file spans one day. */
+  /** Null when a line would have only one point. */
   model: TimeChartModel | null;
   /** Values in the user's units, in which a wrong unit or column is easy to see. */
   caption: string;
@@ -64,13 +67,9 @@ function buildBars<R extends AnyRecord>(
   }));
 }
 
-function buildBarModel(bars: ChartBar[], color: string, maxValue: number): TimeChartModel | null {
-  const [first] = bars;
-  const last = bars.at(-1);
-  if (first === undefined || last === undefined || first === last) {
-    return null;
-  }
-  const days = [first.days[0] - 0.5, last.days[1] + 0.5] as const;
+function buildBarModel(bars: ChartBar[], color: string, maxValue: number): TimeChartModel {
+  const edges = bars.flatMap(bar => [bar.days[0] - 0.5, bar.days[1] + 0.5]);
+  const days = computeDomain(edges, MIN_BAR_SPAN_DAYS);
   return { days, values: [0, maxValue], lines: [], bars: { bars, color, maxValue } };
 }
 
