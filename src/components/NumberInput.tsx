@@ -1,9 +1,9 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, Text, TextInput, View, type TextInputProps } from 'react-native';
 import { colors } from '../theme';
+import { MISSING_VALUE } from '../utils/formatNumber';
 import { AppText } from './AppText';
 
-const PLACEHOLDER = '–';
 const CARET_WIDTH = 3;
 
 export interface NumberInputProps extends TextInputProps {
@@ -22,12 +22,12 @@ export function NumberInput({ label, unit, size, ...inputProps }: NumberInputPro
     <View style={styles.row}>
       <View style={styles.inputBox}>
         <Text aria-hidden allowFontScaling={false} numberOfLines={1} style={[font, styles.sizer]}>
-          {inputProps.value || PLACEHOLDER}
+          {inputProps.value || MISSING_VALUE}
         </Text>
         <TextInput
           aria-label={label}
           accessibilityHint={`In ${unit}`}
-          placeholder={PLACEHOLDER}
+          placeholder={MISSING_VALUE}
           placeholderTextColor={colors.textTertiary}
           selectionColor={colors.brand}
           keyboardAppearance="dark"

@@ -10,8 +10,9 @@ import {
   requestSheetDismissal,
   useSheetStore,
 } from '../state/sheetStore';
-import { colors, radius, SCREEN_MARGIN, spacing } from '../theme';
+import { colors, MOTION_DURATION_MS, radius, SCREEN_MARGIN, spacing } from '../theme';
 
+const OPEN_ANIMATION = { duration: MOTION_DURATION_MS, dampingRatio: 1 };
 const BACKDROP_PROPS = { role: 'button', 'aria-label': 'Dismiss' } as const;
 
 /** Presents the content that `openSheet` requests. */
@@ -39,6 +40,7 @@ export function SheetHost(): ReactElement {
       ref={sheetRef}
       gestureEnabled
       overdrawEnabled={false}
+      openAnimationConfig={OPEN_ANIMATION}
       // The library drops its own bottom inset on any keyboard event, even a suppressed keyboard.
       useBottomSafeAreaPadding={false}
       overlayColor={colors.scrim}

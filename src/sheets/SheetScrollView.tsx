@@ -36,6 +36,8 @@ export function SheetScrollView({ contentStyle, children }: SheetScrollViewProps
   return (
     <ScrollView
       ref={scrollRef}
+      // A hardware keyboard can then scroll content that holds no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       onLayout={revealFocusedInput}
       style={styles.scroll}

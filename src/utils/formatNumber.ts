@@ -1,3 +1,6 @@
+/** Stands in place of a number that is not known. */
+export const MISSING_VALUE = '–';
+
 const MINUS_SIGN = '−';
 /** Absorbs binary floating-point error, so that 82.35 rounds to 82.4 and not to 82.3. */
 const ROUNDING_EPSILON = 1e-7;

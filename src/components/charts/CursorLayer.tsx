@@ -11,10 +11,16 @@ export interface CursorLayerProps {
   plot: Plot;
   /** Null marks the last point and the last bar, and draws no cursor line. */
   dayNumber: number | null;
+  hasMarkers: boolean;
 }
 
 /** Made of views, because any change inside an SVG makes the phone rasterise all of it again. */
-export function CursorLayer({ model, plot, dayNumber }: CursorLayerProps): ReactElement {
+export function CursorLayer({
+  model,
+  plot,
+  dayNumber,
+  hasMarkers,
+}: CursorLayerProps): ReactElement {
   const { bars, lines, axes } = model;
   const bar = bars && findBar(bars.bars, dayNumber);
   const markerSize = axes ? 11 : 8;
@@ -39,7 +45,7 @@ export function CursorLayer({ model, plot, dayNumber }: CursorLayerProps): React
         />
       )}
       {lines.map(({ color, points }) => {
-        const point = findNearestPoint(points, dayNumber);
+        const point = hasMarkers && findNearestPoint(points, dayNumber);
         return (
           point && (
             <View

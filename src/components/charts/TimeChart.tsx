@@ -24,6 +24,8 @@ export interface TimeChartProps {
   /** The height of the plot, without its axes and band labels. */
   plotHeight: number;
   cursorDay?: number | null;
+  /** False hides the dot on each line's point nearest to the cursor. */
+  hasMarkers?: boolean;
   /** Makes the chart respond to taps and horizontal drags. */
   onCursorMove?: (dayNumber: number) => void;
 }
@@ -81,6 +83,7 @@ function SizedChart({
   width,
   height,
   cursorDay = null,
+  hasMarkers = true,
   onCursorMove,
 }: Omit<TimeChartProps, 'plotHeight'> & Size): ReactElement {
   const plot = useMemo(() => {
@@ -93,7 +96,7 @@ function SizedChart({
   return (
     <>
       <MemoizedDrawing model={model} plot={plot} width={width} height={height} />
-      <CursorLayer model={model} plot={plot} dayNumber={cursorDay} />
+      <CursorLayer model={model} plot={plot} dayNumber={cursorDay} hasMarkers={hasMarkers} />
       {onCursorMove && <CursorSurface plot={plot} days={model.days} onMove={onCursorMove} />}
     </>
   );

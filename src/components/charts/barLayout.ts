@@ -1,6 +1,7 @@
 import type { Domain, Plot } from './plot';
 import type { ChartBar } from './timeChartModel';
 
+const MAX_WIDTH = 64;
 const MAX_GAP = 8;
 const GAP_FRACTION = 0.24;
 /** A bar that the range cuts may pass the plot's edge by this much, so one day of it stays visible. */
@@ -29,7 +30,7 @@ export function projectDays([firstDay, lastDay]: Domain, plot: Plot, overhang = 
 export function layOutBar({ days, value }: ChartBar, maxValue: number, plot: Plot): BarRect {
   const [left, right] = projectDays(days, plot, OVERHANG);
   const gap = Math.min(MAX_GAP, (right - left) * GAP_FRACTION);
-  const width = right - left - gap;
+  const width = Math.min(MAX_WIDTH, right - left - gap);
   const height = Math.max(MIN_HEIGHT, ((value ?? 0) / maxValue) * (plot.bottom - plot.top));
   return {
     left: (left + right - width) / 2,

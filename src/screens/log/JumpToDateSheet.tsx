@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
-import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import { useServices, useToday } from '../../hooks/contexts';
+import { useToday } from '../../hooks/contexts';
+import { DateRow } from '../../sheets/DateRow';
 import { SheetLayout } from '../../sheets/SheetLayout';
 import { closeSheet } from '../../state/sheetStore';
 import { addDays, type IsoDate } from '../../utils/dates';
@@ -20,7 +20,6 @@ export interface JumpToDateSheetProps {
 }
 
 export function JumpToDateSheet({ initialDate, onJump }: JumpToDateSheetProps): ReactElement {
-  const { DateField } = useServices();
   const today = useToday();
   const [date, setDate] = useState(initialDate);
 
@@ -42,18 +41,7 @@ export function JumpToDateSheet({ initialDate, onJump }: JumpToDateSheetProps): 
         isJustified
       />
       <RowGroup variant="inset">
-        <ListRow
-          title="Date"
-          trailing={
-            <DateField
-              mode="date"
-              label="Date"
-              value={date}
-              maximumDate={today}
-              onChange={setDate}
-            />
-          }
-        />
+        <DateRow label="Date" date={date} onChange={setDate} />
       </RowGroup>
     </SheetLayout>
   );

@@ -32,7 +32,7 @@ const FILTER_CHOICES: Choice<LogFilter>[] = [
 function describeEmptyLog(filter: LogFilter, startDate: IsoDate | null): string {
   const noun = filter === 'all' ? 'entries' : `${RECORD_NOUNS[filter]}s`;
   return startDate === null
-    ? `The ${noun} you add from Today appear here.`
+    ? `Add ${noun} from the Today tab.`
     : `There are no ${noun} on or before that day.`;
 }
 

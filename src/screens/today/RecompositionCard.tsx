@@ -14,8 +14,9 @@ import { SERIES_LABELS, type Recomposition } from '../../domain/series';
 import { describeSeries, formatChange, NEED_MORE_DATA_MESSAGE } from '../../domain/seriesText';
 import { resetTrendsRange } from '../../state/trendsStore';
 import { colors, spacing } from '../../theme';
+import { MISSING_VALUE } from '../../utils/formatNumber';
 
-const CHART_HEIGHT = 76;
+const CHART_HEIGHT = 84;
 
 export interface RecompositionCardProps {
   recomposition: Recomposition;
@@ -47,7 +48,10 @@ export function RecompositionCard({ recomposition }: RecompositionCardProps): Re
         <View style={styles.figures}>
           {lines.map(({ measure, unit, change }) => (
             <View key={measure}>
-              <Figure value={change === null ? '–' : formatChange(change, unit)} unit={unit} />
+              <Figure
+                value={change === null ? MISSING_VALUE : formatChange(change, unit)}
+                unit={unit}
+              />
               <LegendLabel color={SERIES_COLORS[measure]} label={SERIES_LABELS[measure]} />
             </View>
           ))}

@@ -3,7 +3,7 @@ import { SERIES_LABELS, type Series } from '../../domain/series';
 import { formatAverage, getChangeUnit } from '../../domain/seriesText';
 import type { IsoDate } from '../../utils/dates';
 import { formatRelativeDate } from '../../utils/formatDate';
-import { formatDecimal, roundTo } from '../../utils/formatNumber';
+import { formatDecimal, MISSING_VALUE, roundTo } from '../../utils/formatNumber';
 import { convertFromMetric, type Unit } from '../../utils/units';
 
 export interface ChipText {
@@ -22,7 +22,7 @@ function describeComparison(
   const rounded = roundTo(convertFromMetric(change, unit), 1);
   const size = formatDecimal(Math.abs(rounded));
   if (rounded === 0) {
-    return { visible: `${size} in ${dayCount} d`, spoken: `no change in ${dayCount} days` };
+    return { visible: `→ ${size} in ${dayCount} d`, spoken: `no change in ${dayCount} days` };
   }
   return {
     visible: `${rounded > 0 ? '↑' : '↓'} ${size} in ${dayCount} d`,
@@ -34,7 +34,12 @@ export function describeChip({ measure, unit, readings }: Series, today: IsoDate
   const label = SERIES_LABELS[measure];
   const latest = findLatestReading(readings);
   if (latest === null) {
-    return { value: '–', change: null, date: 'Not logged', spokenLabel: `${label} not logged` };
+    return {
+      value: MISSING_VALUE,
+      change: null,
+      date: 'Not logged',
+      spokenLabel: `${label} not logged`,
+    };
   }
   const value = formatAverage(latest.value, unit);
   const date = latest.date === today ? null : formatRelativeDate(latest.date, today, 'dayMonth');

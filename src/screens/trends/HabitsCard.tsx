@@ -44,6 +44,7 @@ export function HabitsCard({ data }: HabitsCardProps): ReactElement {
             model={model}
             plotHeight={52}
             cursorDay={cursorDay}
+            hasMarkers={group?.weeks.some(week => week[habit] !== null)}
             requirement={HABITS[habit].requirement}
           />
         </View>

@@ -9,13 +9,14 @@ import { buildRecomposition, SERIES_LABELS, type Series } from '../../domain/ser
 import { useSettings } from '../../hooks/contexts';
 import { useTrendsStore } from '../../state/trendsStore';
 import { colors, spacing } from '../../theme';
+import { MISSING_VALUE } from '../../utils/formatNumber';
 import { CardHeader } from './CardHeader';
 import { buildRecompositionChart } from './chartModels';
 import { HealthControls } from './HealthControls';
 import { LineChartLegend } from './LineChartLegend';
 import type { TrendsData } from './loadTrends';
 import { TrendChart } from './TrendChart';
-import { describeCursor, describeRate, MISSING_VALUE, readSeries } from './trendsText';
+import { describeCursor, describeRate, readSeries } from './trendsText';
 
 interface SeriesFiguresProps {
   series: Series;

@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { TimeChart } from '../../components/charts/TimeChart';
-import { isDrawable, type TimeChartModel } from '../../components/charts/timeChartModel';
+import { TimeChart, type TimeChartProps } from '../../components/charts/TimeChart';
+import { isDrawable } from '../../components/charts/timeChartModel';
 import { NEED_MORE_DATA_MESSAGE } from '../../domain/seriesText';
 import { setCursorDay } from '../../state/trendsStore';
 import { colors, radius, spacing } from '../../theme';
 
-export interface TrendChartProps {
-  model: TimeChartModel;
-  plotHeight: number;
-  cursorDay: number | null;
+export interface TrendChartProps extends Omit<TimeChartProps, 'onCursorMove'> {
   /** Says what the chart needs before it can be drawn. */
   requirement: string;
 }

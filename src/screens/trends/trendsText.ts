@@ -23,7 +23,6 @@ import { formatDate } from '../../utils/formatDate';
 import { formatCount, formatDecimal, formatInteger } from '../../utils/formatNumber';
 import type { TrendsData } from './loadTrends';
 
-export const MISSING_VALUE = '—';
 const NO_DATA_MESSAGE = 'No data';
 const DAYS_PER_YEAR = 365;
 

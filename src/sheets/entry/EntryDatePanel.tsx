@@ -6,6 +6,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { useServices, useToday } from '../../hooks/contexts';
 import { spacing } from '../../theme';
 import { addDays } from '../../utils/dates';
+import { DateRow } from '../DateRow';
 import type { EntryDate } from './useEntryDate';
 import type { EntryTimestamp } from './useEntryTimestamp';
 
@@ -29,18 +30,7 @@ export function EntryDatePanel({ entryDate }: EntryDatePanelProps): ReactElement
         isJustified
       />
       <RowGroup variant="inset">
-        <ListRow
-          title="Date"
-          trailing={
-            <DateField
-              mode="date"
-              label="Date"
-              value={entryDate.date}
-              maximumDate={entryDate.date > today ? entryDate.date : today}
-              onChange={entryDate.setDate}
-            />
-          }
-        />
+        <DateRow label="Date" date={entryDate.date} onChange={entryDate.setDate} />
         {'time' in entryDate && (
           <ListRow
             title="Time"

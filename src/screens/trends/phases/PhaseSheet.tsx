@@ -3,7 +3,6 @@ import { AppText } from '../../../components/AppText';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { buildChoices } from '../../../components/choices';
 import { ErrorText } from '../../../components/ErrorText';
-import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { PHASE_KIND_LABELS, SAVE_FAILED_MESSAGE } from '../../../domain/labels';
 import { validateUniqueStart } from '../../../domain/phases';
@@ -12,6 +11,7 @@ import { PHASE_KINDS } from '../../../domain/schemas';
 import { useServices, useToday } from '../../../hooks/contexts';
 import { useSheetSubmit } from '../../../hooks/useSheetSubmit';
 import { useWriteChanges } from '../../../hooks/useWriteChanges';
+import { DateRow } from '../../../sheets/DateRow';
 import { EntryActions } from '../../../sheets/entry/EntryActions';
 import { useEntryDate } from '../../../sheets/entry/useEntryDate';
 import { SheetLayout } from '../../../sheets/SheetLayout';
@@ -27,7 +27,7 @@ export interface PhaseSheetProps {
 }
 
 export function PhaseSheet({ phases, phase }: PhaseSheetProps): ReactElement {
-  const { clock, DateField } = useServices();
+  const { clock } = useServices();
   const today = useToday();
   const writeChanges = useWriteChanges();
   const initialKind = phase?.kind ?? 'cut';
@@ -61,18 +61,7 @@ export function PhaseSheet({ phases, phase }: PhaseSheetProps): ReactElement {
     >
       <ChipGroup label="Kind" choices={KIND_CHOICES} value={kind} onChange={setKind} isJustified />
       <RowGroup variant="inset">
-        <ListRow
-          title="Start date"
-          trailing={
-            <DateField
-              mode="date"
-              label="Start date"
-              value={startDate}
-              maximumDate={startDate > today ? startDate : today}
-              onChange={setDate}
-            />
-          }
-        />
+        <DateRow label="Start date" date={startDate} onChange={setDate} />
       </RowGroup>
       {dateError === null ? (
         <AppText variant="caption" color={colors.textTertiary}>

@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import type { Week } from '../../../domain/weeks';
 import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '../../../theme';
 import { formatDate } from '../../../utils/formatDate';
-import { MISSING_VALUE } from '../trendsText';
+import { MISSING_VALUE } from '../../../utils/formatNumber';
 import { describeCells, formatField, type WeekColumn } from './weekColumns';
 
 interface CellProps {
