@@ -1,12 +1,16 @@
-import { enableScreens } from 'react-native-screens';
+function updateElement(element: HTMLElement): void {
+  // A phone detaches an inactive tab, so its controls cannot take the focus.
+  element.style.visibility = element.ariaHidden === 'true' ? 'hidden' : '';
+  // A browser dialog needs a name, and the sheet library passes no props to its Modal.
+  if (element.role === 'dialog') {
+    element.ariaLabel = 'Sheet';
+  }
+}
 
 /** Closes two gaps between the browser's accessibility tree and a phone's. */
 export function matchPhoneAccessibility(): void {
-  // On phones an inactive tab is detached, so its controls cannot take the focus.
-  enableScreens();
-
-  // A browser dialog needs a name, and the sheet library passes no props to its Modal.
-  new MutationObserver(() => {
-    document.querySelector('[role=dialog]')?.setAttribute('aria-label', 'Sheet');
-  }).observe(document.body, { subtree: true, attributeFilter: ['role'] });
+  const observer = new MutationObserver(mutations =>
+    mutations.forEach(({ target }) => updateElement(target as HTMLElement)),
+  );
+  observer.observe(document.body, { subtree: true, attributeFilter: ['aria-hidden', 'role'] });
 }
