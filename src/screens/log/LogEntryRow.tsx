@@ -1,7 +1,8 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, useCallback, useState, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '../../components/AppText';
 import { getEntryIcon } from '../../components/entryIcons';
 import { ListRow } from '../../components/ListRow';
@@ -20,6 +21,7 @@ export interface LogEntryRowProps {
   isLastOfDay: boolean;
   onEdit: (entry: Entry) => void;
   onDelete: (entry: Entry) => void;
+  onSwipeStart: (row: SwipeableMethods | null) => void;
 }
 
 function SwipeableEntry({
@@ -28,13 +30,21 @@ function SwipeableEntry({
   isLastOfDay,
   onEdit,
   onDelete,
+  onSwipeStart,
 }: LogEntryRowProps): ReactElement {
-  const [isSwiped, setIsSwiped] = useState(false);
-  // Swipeable rebuilds its gesture when a callback changes, which must not happen during a drag.
-  const revealDelete = useCallback(() => setIsSwiped(true), []);
-  const hideDelete = useCallback(() => setIsSwiped(false), []);
   const { record } = entry;
+  const units = useSettings();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  // FlashList reuses this component for other entries, which must not inherit an open swipe.
+  const [isSwiped, setIsSwiped] = useRecyclingState(false, [record.id], () =>
+    swipeableRef.current?.close(),
+  );
   const time = 'timestamp' in record ? formatTime(getTimestampTime(record.timestamp)) : null;
+
+  function startSwipe(): void {
+    setIsSwiped(true);
+    onSwipeStart(swipeableRef.current);
+  }
 
   function renderDeleteAction(): ReactElement {
     return (
@@ -54,15 +64,16 @@ function SwipeableEntry({
   return (
     <View style={[styles.frame, isFirstOfDay && styles.first, isLastOfDay && styles.last]}>
       <Swipeable
+        ref={swipeableRef}
         overshootRight={false}
         renderRightActions={renderDeleteAction}
-        onSwipeableOpenStartDrag={revealDelete}
-        onSwipeableClose={hideDelete}
+        onSwipeableOpenStartDrag={startSwipe}
+        onSwipeableClose={() => setIsSwiped(false)}
         childrenContainerStyle={styles.row}
       >
         <ListRow
           {...getEntryIcon(entry)}
-          {...describeEntry(entry, useSettings())}
+          {...describeEntry(entry, units)}
           subtitleLineLimit={2}
           trailing={
             time && (

@@ -1,6 +1,8 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { SectionLabel } from '../../components/SectionLabel';
 import type { Entry } from '../../domain/entry/describeEntry';
 import type { LogItem } from '../../domain/logItems';
@@ -29,6 +31,17 @@ export function LogList({ items, onEndReached }: LogListProps): ReactElement {
   const today = useToday();
   const { haptics } = useServices();
   const deleteRecord = useDeleteRecord();
+  const listRef = useRef<FlashListRef<LogItem>>(null);
+  const swipedRowRef = useRef<SwipeableMethods>(null);
+  useScrollToTop(listRef);
+
+  /** Closes the previously swiped row, so that at most one row offers Delete. */
+  const setSwipedRow = useCallback((row: SwipeableMethods | null) => {
+    if (row !== swipedRowRef.current) {
+      swipedRowRef.current?.close();
+      swipedRowRef.current = row;
+    }
+  }, []);
 
   const deleteEntry = useCallback(
     (entry: Entry) =>
@@ -48,24 +61,25 @@ export function LogList({ items, onEndReached }: LogListProps): ReactElement {
       );
     }
     return (
-      // The key stops a recycled cell from carrying an open swipe over to another entry.
       <LogEntryRow
-        key={item.key}
         entry={item.entry}
         isFirstOfDay={item.isFirstOfDay}
         isLastOfDay={item.isLastOfDay}
         onEdit={editEntry}
         onDelete={deleteEntry}
+        onSwipeStart={setSwipedRow}
       />
     );
   }
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
+      onScrollBeginDrag={() => setSwipedRow(null)}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
       // A new or restored entry at the top must come into view.
