@@ -2,24 +2,26 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Prompt } from '../components/Prompt';
 import {
   cancelSheetDiscard,
   closeSheet,
   completeSheetClose,
-  requestSheetDismissal,
+  dismissSheet,
+  DOUBLE_TAP_TIMEOUT_MS,
+  unblockSheetTouches,
   useSheetStore,
 } from '../state/sheetStore';
 import { colors, MOTION_DURATION_MS, radius, SCREEN_MARGIN, spacing } from '../theme';
+import { Prompt } from './Prompt';
 
 const OPEN_ANIMATION = { duration: MOTION_DURATION_MS, dampingRatio: 1 };
-const BACKDROP_PROPS = { role: 'button', 'aria-label': 'Dismiss' } as const;
 
 /** Presents the content that `openSheet` requests. */
 export function SheetHost(): ReactElement {
-  const { status, content, contentKey, isConfirmingDiscard } = useSheetStore();
+  const { status, content, contentKey, isConfirmingDiscard, isTouchBlocked } = useSheetStore();
   const sheetRef = useRef<ActionSheetRef>(null);
   const insets = useSafeAreaInsets();
+  const ignoresTouches = isTouchBlocked || status === 'closing';
 
   useEffect(() => {
     if (status === 'open') {
@@ -35,6 +37,14 @@ export function SheetHost(): ReactElement {
     }
   }, [isConfirmingDiscard]);
 
+  useEffect(() => {
+    if (!isTouchBlocked) {
+      return;
+    }
+    const timer = setTimeout(unblockSheetTouches, DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isTouchBlocked]);
+
   return (
     <ActionSheet
       ref={sheetRef}
@@ -45,16 +55,21 @@ export function SheetHost(): ReactElement {
       useBottomSafeAreaPadding={false}
       overlayColor={colors.scrim}
       defaultOverlayOpacity={0.6}
-      backdropProps={BACKDROP_PROPS}
+      backdropProps={{ role: 'button', 'aria-label': 'Dismiss', disabled: ignoresTouches }}
       containerStyle={styles.sheet}
       indicatorStyle={styles.indicator}
-      onRequestClose={requestSheetDismissal}
-      onBeforeClose={closeSheet}
+      onRequestClose={dismissSheet}
       onClose={completeSheetClose}
     >
       <View
-        onAccessibilityEscape={() => requestSheetDismissal() && closeSheet()}
-        style={[styles.body, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+        // A flattened view has no native counterpart to receive VoiceOver's escape gesture.
+        collapsable={false}
+        onAccessibilityEscape={dismissSheet}
+        style={[
+          styles.body,
+          ignoresTouches && styles.touchBlocked,
+          { paddingBottom: Math.max(insets.bottom, spacing.md) },
+        ]}
       >
         <View key={contentKey} style={isConfirmingDiscard ? styles.hidden : styles.body}>
           {content}
@@ -84,6 +99,8 @@ const styles = StyleSheet.create({
   },
   indicator: { width: 40, height: 4, marginTop: spacing.sm, backgroundColor: colors.outline },
   body: { flexShrink: 1 },
+  // `none` would stop an input from taking the focus on iOS.
+  touchBlocked: { pointerEvents: 'box-only' },
   hidden: { display: 'none' },
   prompt: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.md },
 });

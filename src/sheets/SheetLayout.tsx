@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { IconButton } from '../components/IconButton';
-import { closeSheet, requestSheetDismissal } from '../state/sheetStore';
+import { dismissSheet } from '../state/sheetStore';
 import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../theme';
 import { SheetScrollView } from './SheetScrollView';
 
@@ -26,12 +26,10 @@ export function SheetLayout({
   isScrollable = true,
   children,
 }: SheetLayoutProps): ReactElement {
-  const closeButton = (
-    <IconButton icon={X} label="Close" onPress={() => requestSheetDismissal() && closeSheet()} />
-  );
+  const closeButton = <IconButton icon={X} label="Close" onPress={dismissSheet} />;
   return (
     <View style={styles.layout}>
-      <View style={styles.header}>
+      <View style={[styles.header, action ? styles.wrappingHeader : null]}>
         <AppText
           role="heading"
           variant="title"
@@ -59,12 +57,14 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     marginHorizontal: SCREEN_MARGIN,
     marginTop: spacing.sm,
     marginBottom: spacing.md,
   },
-  title: { flex: 1, minWidth: 0 },
+  // At a large text size, a wide action moves under the title.
+  wrappingHeader: { flexWrap: 'wrap', rowGap: spacing.xs },
+  title: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   content: { gap: spacing.md, paddingHorizontal: SCREEN_MARGIN },
   footer: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.md },
 });

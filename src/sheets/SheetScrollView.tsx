@@ -1,4 +1,11 @@
-import { useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   Keyboard,
   StyleSheet,
@@ -16,21 +23,34 @@ export interface SheetScrollViewProps {
   children: ReactNode;
 }
 
-/** A sheet's scrolling area. When the keyboard shrinks it, it keeps the focused input in view. */
+/** A sheet's scrolling area. While the keyboard is open, it keeps the focused input in view. */
 export function SheetScrollView({ contentStyle, children }: SheetScrollViewProps): ReactElement {
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const contentRef = useRef<View>(null);
+  const viewportHeightRef = useRef(0);
 
-  function revealFocusedInput(event: LayoutChangeEvent): void {
-    const viewportHeight = event.nativeEvent.layout.height;
+  const revealFocusedInput = useCallback(() => {
     if (!Keyboard.isVisible() || contentRef.current === null) {
       return;
     }
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       contentRef.current,
-      (_left, top, _width, height) =>
-        scrollRef.current?.scrollTo({ y: Math.max(0, top + height + spacing.xl - viewportHeight) }),
+      (_left, top, _width, height) => {
+        const hiddenHeight = top + height + spacing.xl - viewportHeightRef.current;
+        scrollRef.current?.scrollTo({ y: Math.max(0, hiddenHeight) });
+      },
     );
+  }, []);
+
+  // On iOS the sheet shrinks before the keyboard counts as visible, and on Android after.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', revealFocusedInput);
+    return () => subscription.remove();
+  }, [revealFocusedInput]);
+
+  function updateViewportHeight(event: LayoutChangeEvent): void {
+    viewportHeightRef.current = event.nativeEvent.layout.height;
+    revealFocusedInput();
   }
 
   return (
@@ -39,7 +59,8 @@ export function SheetScrollView({ contentStyle, children }: SheetScrollViewProps
       // A hardware keyboard can then scroll content that holds no control.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      onLayout={revealFocusedInput}
+      onLayout={updateViewportHeight}
+      onContentSizeChange={revealFocusedInput}
       style={styles.scroll}
     >
       <View ref={contentRef} collapsable={false} style={contentStyle}>

@@ -5,6 +5,9 @@
 import type { ReactElement } from 'react';
 import { createUiStore } from './createUiStore';
 
+/** The longest interval between the two taps of a double tap. */
+export const DOUBLE_TAP_TIMEOUT_MS = 300;
+
 /** The response to a swipe, a backdrop tap or Android's back button. */
 export type DismissalPolicy = 'allow' | 'confirm' | 'block';
 
@@ -17,6 +20,7 @@ interface SheetState {
   queuedContent: ReactElement | null;
   dismissalPolicy: DismissalPolicy;
   isConfirmingDiscard: boolean;
+  isTouchBlocked: boolean;
 }
 
 export const useSheetStore = createUiStore<SheetState>({
@@ -26,6 +30,7 @@ export const useSheetStore = createUiStore<SheetState>({
   queuedContent: null,
   dismissalPolicy: 'allow',
   isConfirmingDiscard: false,
+  isTouchBlocked: false,
 });
 
 /** Opens the sheet with `content`, or replaces the content of the open sheet. */
@@ -40,6 +45,7 @@ export function openSheet(content: ReactElement): void {
     status: 'open',
     content,
     contentKey: contentKey + 1,
+    isTouchBlocked: true,
   });
 }
 
@@ -59,15 +65,32 @@ export function completeSheetClose(): void {
   }
 }
 
-/** Applies the dismissal policy to the user's request. Returns true when the sheet may close. */
-export function requestSheetDismissal(): boolean {
-  const { dismissalPolicy } = useSheetStore.getState();
-  if (dismissalPolicy === 'confirm') {
-    useSheetStore.setState({ isConfirmingDiscard: true });
+/**
+ * Applies the dismissal policy to the user's request, and returns true when the sheet closes. A
+ * request during the discard question cancels that question.
+ */
+export function dismissSheet(): boolean {
+  const { dismissalPolicy, isConfirmingDiscard } = useSheetStore.getState();
+  if (dismissalPolicy === 'allow') {
+    closeSheet();
+  } else if (dismissalPolicy === 'confirm') {
+    useSheetStore.setState({ isConfirmingDiscard: !isConfirmingDiscard });
   }
   return dismissalPolicy === 'allow';
 }
 
 export function cancelSheetDiscard(): void {
   useSheetStore.setState({ isConfirmingDiscard: false });
+}
+
+/**
+ * Makes the sheet ignore touches for `DOUBLE_TAP_TIMEOUT_MS`, so that the second tap of a double
+ * tap cannot press a control that the first tap revealed.
+ */
+export function blockSheetTouches(): void {
+  useSheetStore.setState({ isTouchBlocked: true });
+}
+
+export function unblockSheetTouches(): void {
+  useSheetStore.setState({ isTouchBlocked: false });
 }

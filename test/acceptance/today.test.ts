@@ -72,3 +72,11 @@ test('a tab that was visited before a save shows it on return', async () => {
 
   expect(screen.getByText('82.0 kg')).toBeOnTheScreen();
 });
+
+test('a habit row tells screen readers its status', async () => {
+  await renderApp({ records: { workouts: [buildWorkout()] } });
+
+  expect(screen.getByRole('button', { name: 'Log workout' })).toHaveAccessibilityValue({
+    text: 'Strength · 60 min · effort 3',
+  });
+});

@@ -47,7 +47,8 @@ export function HabitRows({ todayRecords }: HabitRowsProps): ReactElement {
         <ListRow
           key={row.title}
           {...row}
-          accessibilityHint={`Today: ${row.subtitle}`}
+          // The label hides the subtitle from screen readers, and users can turn hints off.
+          accessibilityValue={{ text: row.subtitle }}
           trailing={
             <View style={styles.plus}>
               <Plus size={20} color={colors.textPrimary} />

@@ -1,6 +1,5 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { ErrorText } from '../../components/ErrorText';
 import { Pill } from '../../components/Pill';
 import { SAVE_FAILED_MESSAGE } from '../../domain/labels';
@@ -64,7 +63,6 @@ export function EntrySheetLayout({
           aria-expanded={isDatePanelOpen}
           isHighlighted={isDatePanelOpen}
           onPress={() => setIsDatePanelOpen(!isDatePanelOpen)}
-          style={styles.datePill}
         />
       }
       footer={
@@ -79,7 +77,3 @@ export function EntrySheetLayout({
     </SheetLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  datePill: { flexShrink: 1 },
-});

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, type TextInput } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { NumberInput } from '../../../components/NumberInput';
 import { SectionLabel } from '../../../components/SectionLabel';
@@ -51,12 +51,7 @@ export function MeasureField({
   }, [isActive, text]);
 
   return (
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onPress={onActivate}
-      style={[styles.field, isActive && styles.active, isInvalid && styles.invalid]}
-    >
+    <View style={[styles.field, isActive && styles.active, isInvalid && styles.invalid]}>
       <SectionLabel aria-hidden maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {label}
       </SectionLabel>
@@ -68,6 +63,8 @@ export function MeasureField({
         size={chooseFontSize(text, windowWidth)}
         maxLength={MAX_TEXT_LENGTH}
         showSoftInputOnFocus={false}
+        // iOS ignores `focus()` until the sheet's modal is in the window.
+        autoFocus={isActive}
         onFocus={onActivate}
         onChangeText={onChangeText}
       />
@@ -78,7 +75,14 @@ export function MeasureField({
       >
         {lastText === null ? ' ' : `Last ${lastText}`}
       </AppText>
-    </Pressable>
+      {/* A tap on the input itself would move the caret, and leave Android's keyboard open. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onActivate}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }
 

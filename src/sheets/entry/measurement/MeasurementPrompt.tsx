@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Prompt } from '../../../components/Prompt';
 import { describeMeasures } from '../../../domain/entry/describeEntry';
 import type {
   MeasurementAnswers,
@@ -8,6 +7,7 @@ import type {
 import { formatMeasureReading } from '../../../domain/measures';
 import { useSettings, useToday } from '../../../hooks/contexts';
 import { formatNearbyDate, formatRelativeDate } from '../../../utils/formatDate';
+import { Prompt } from '../../Prompt';
 
 export interface MeasurementPromptProps {
   question: MeasurementQuestion;

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Prompt } from '../../../components/Prompt';
 import { MOOD_LABELS, STRESS_LABELS } from '../../../domain/labels';
 import { normalizeNote, validateNote } from '../../../domain/notes';
 import { createMetadata, type Mood } from '../../../domain/records';
@@ -7,6 +6,7 @@ import { useRepo, useServices, useToday } from '../../../hooks/contexts';
 import { useSheetSubmit } from '../../../hooks/useSheetSubmit';
 import { useWriteChanges } from '../../../hooks/useWriteChanges';
 import { formatRelativeDate } from '../../../utils/formatDate';
+import { Prompt } from '../../Prompt';
 import { EntryActions } from '../EntryActions';
 import { EntrySheetLayout } from '../EntrySheetLayout';
 import { NoteField } from '../NoteField';

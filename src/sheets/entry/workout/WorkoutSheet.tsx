@@ -38,7 +38,9 @@ export function WorkoutSheet({ stored, lastUsed = null }: WorkoutSheetProps): Re
   const [durationText, setDurationText] = useState(initialDurationText);
   const [effort, setEffort] = useState(initial.effort);
   const [note, setNote] = useState(storedNote);
-  const { submit, hasFailed } = useSheetSubmit(note !== storedNote);
+  const { submit, hasFailed } = useSheetSubmit(
+    note !== storedNote || durationText !== initialDurationText,
+  );
 
   const durationMin = parseDuration(durationText);
   // An imported workout may have no duration, and can be saved again without one.

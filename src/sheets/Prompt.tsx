@@ -1,14 +1,15 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Button, type ButtonProps } from '../components/Button';
+import { Card } from '../components/Card';
+import { blockSheetTouches } from '../state/sheetStore';
 import { colors, spacing } from '../theme';
-import { AppText } from './AppText';
-import { Button, type ButtonProps } from './Button';
-import { Card } from './Card';
 
 export interface PromptProps {
   title: string;
   message: string;
-  /** Top to bottom. Put the harmless one last, where the second tap of a double tap lands. */
+  /** Top to bottom. The one that changes nothing goes last. */
   actions: Pick<ButtonProps, 'label' | 'onPress' | 'variant'>[];
 }
 
@@ -18,6 +19,12 @@ export function Prompt({ title, message, actions }: PromptProps): ReactElement {
     () => AccessibilityInfo.announceForAccessibility(`${title} ${message}`),
     [title, message],
   );
+  // A question swaps the buttons under the finger when it appears, changes and disappears.
+  useEffect(() => {
+    blockSheetTouches();
+    return blockSheetTouches;
+  }, [title]);
+
   return (
     <View style={styles.prompt}>
       <Card variant="inset" style={styles.question}>
