@@ -1,4 +1,5 @@
-import { toDayNumber, type IsoDate } from '../utils/dates';
+import { sort } from 'd3-array';
+import type { IsoDate } from '../utils/dates';
 import type { Measure } from './measures';
 import type { Measurement } from './records';
 
@@ -7,10 +8,12 @@ export interface DailyValue {
   value: number;
 }
 
-export function sortByDate(measurements: readonly Measurement[]): Measurement[] {
-  return [...measurements].sort((first, second) =>
-    first.date < second.date ? -1 : Number(first.date > second.date),
+/** Returns `measurements` itself when it is in order, because Hermes sorts such input slowly. */
+export function sortByDate(measurements: readonly Measurement[]): readonly Measurement[] {
+  const isSorted = measurements.every(
+    ({ date }, index) => date <= (measurements[index + 1]?.date ?? date),
   );
+  return isSorted ? measurements : sort(measurements, measurement => measurement.date);
 }
 
 /** Calls `visit` with the mean of each day that has a reading. The input must be in date order. */
@@ -39,16 +42,4 @@ export function visitDailyMeans(
   if (count > 0) {
     visit(total / count, date);
   }
-}
-
-/** Returns the mean of each day's readings, in date order. A day without a reading is omitted. */
-export function computeDailyValues(
-  measurements: readonly Measurement[],
-  measure: Measure,
-): DailyValue[] {
-  const dailyValues: DailyValue[] = [];
-  visitDailyMeans(sortByDate(measurements), measure, (value, date) => {
-    dailyValues.push({ dayNumber: toDayNumber(date), value });
-  });
-  return dailyValues;
 }

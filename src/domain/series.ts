@@ -2,7 +2,7 @@
 import { bisector } from 'd3-array';
 import { addDays, DAYS_PER_WEEK, toDayNumber, type DateRange } from '../utils/dates';
 import type { Unit, UnitSettings } from '../utils/units';
-import { computeDailyValues, type DailyValue } from './dailyValues';
+import { sortByDate, visitDailyMeans, type DailyValue } from './dailyValues';
 import { fitPoints } from './insights/statistics';
 import { getMeasureUnit, MEASURE_LABELS, type Measure } from './measures';
 import type { Measurement } from './records';
@@ -52,49 +52,58 @@ export function addLookBack(range: DateRange): DateRange {
   return { from: addDays(range.from, -LOOK_BACK_DAYS), to: range.to };
 }
 
-function indexByDay(dailyValues: readonly DailyValue[], bounds: DateRange): ValuesByDay {
+function computeDailyMeans(
+  measurements: readonly Measurement[],
+  measure: Measure,
+  bounds: DateRange,
+): ValuesByDay {
   const firstDay = toDayNumber(bounds.from);
   const values: ValuesByDay = new Array(toDayNumber(bounds.to) - firstDay + 1).fill(null);
-  dailyValues.forEach(({ dayNumber, value }) => {
-    const index = dayNumber - firstDay;
-    if (index >= 0 && index < values.length) {
-      values[index] = value;
+  visitDailyMeans(sortByDate(measurements), measure, (mean, date) => {
+    if (date >= bounds.from && date <= bounds.to) {
+      values[toDayNumber(date) - firstDay] = mean;
     }
   });
   return values;
 }
 
 function computeLeanMass(measurements: readonly Measurement[], bounds: DateRange): ValuesByDay {
-  const weights = indexByDay(computeDailyValues(measurements, 'weightKg'), bounds);
-  const bodyFatValues = indexByDay(computeDailyValues(measurements, 'bodyFatPct'), bounds);
+  const weights = computeDailyMeans(measurements, 'weightKg', bounds);
+  const bodyFatValues = computeDailyMeans(measurements, 'bodyFatPct', bounds);
   return weights.map((weightKg, index) => {
     const bodyFatPct = bodyFatValues[index] ?? null;
     return weightKg === null || bodyFatPct === null ? null : weightKg * (1 - bodyFatPct / 100);
   });
 }
 
-function computeSevenDayAverage(values: ValuesByDay, lastIndex: number): number | null {
+/** Keeps a running total of the window, so that each day is added and removed once. */
+function computeSevenDayAverages(values: ValuesByDay): ValuesByDay {
   let total = 0;
   let count = 0;
-  for (let index = lastIndex - LOOK_BACK_DAYS; index <= lastIndex; index++) {
-    const value = values[index] ?? null;
+  return values.map((value, index) => {
+    const expiredValue = values[index - DAYS_PER_WEEK] ?? null;
     if (value !== null) {
       total += value;
       count += 1;
     }
-  }
-  return count >= MIN_AVERAGE_DAYS ? total / count : null;
+    if (expiredValue !== null) {
+      total -= expiredValue;
+      count -= 1;
+    }
+    return count >= MIN_AVERAGE_DAYS ? total / count : null;
+  });
 }
 
 /** `values` starts on `firstDay`. Its look-back days count in averages, and yield no point. */
 function computeLine(values: ValuesByDay, firstDay: number): Pick<Series, 'readings' | 'points'> {
+  const averages = computeSevenDayAverages(values);
   const readings: DailyValue[] = [];
   const points: LinePoint[] = [];
   let hadAverage = false;
   for (let index = LOOK_BACK_DAYS; index < values.length; index++) {
     const dayNumber = firstDay + index;
     const reading = values[index] ?? null;
-    const average = computeSevenDayAverage(values, index);
+    const average = averages[index] ?? null;
     const value = average ?? reading;
     const isAverage = average !== null;
     if (reading !== null) {
@@ -136,7 +145,7 @@ export function buildSeries(
   const isLeanMass = measure === 'leanMassKg';
   const values = isLeanMass
     ? computeLeanMass(measurements, bounds)
-    : indexByDay(computeDailyValues(measurements, measure), bounds);
+    : computeDailyMeans(measurements, measure, bounds);
   const { readings, points } = computeLine(values, toDayNumber(bounds.from));
   return {
     measure,
