@@ -136,7 +136,7 @@ describe('the sheet of a finding', () => {
     const rows = screen.getAllByRole('listitem');
     expect(rows).toHaveLength(8);
     expect(rows[0]).toHaveAccessibleName(
-      'Week of 4 Jan 2027 · adherence 80%. Waist −0.20 cm the same week',
+      'Week of 4 Jan 2027 · adherence 80%. Waist the same week: −0.20 cm',
     );
   });
 });

@@ -134,8 +134,8 @@ export function describePairFactor({ weekStart, x }: Pair, { factor }: Combinati
   return `Week of ${formatDate(weekStart, 'dayMonthYear')} · ${habit}`;
 }
 
-/** Returns "Waist −0.41 cm the following week". */
+/** Returns "Waist the following week: −0.41 cm". */
 export function describePairDelta({ y }: Pair, combination: Combination, unit: Unit): string {
   const delta = `${formatDelta(y, unit)} ${getChangeUnit(unit)}`;
-  return `${getMeasureLabel(combination)} ${delta} ${LAG_PHRASES[combination.lag]}`;
+  return `${getMeasureLabel(combination)} ${LAG_PHRASES[combination.lag]}: ${delta}`;
 }

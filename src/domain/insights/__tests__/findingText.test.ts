@@ -1,5 +1,10 @@
 import type { Finding } from '../findings';
-import { describeFinding, formatFactorValue, formatStatistics } from '../findingText';
+import {
+  describeFinding,
+  describePairDelta,
+  formatFactorValue,
+  formatStatistics,
+} from '../findingText';
 
 test.each([
   [
@@ -27,4 +32,11 @@ test.each([
   ['activeEnergy', 3150.4, '3,150 kcal'],
 ] as const)('a %s of %d reads %s', (factor, value, expected) => {
   expect(formatFactorValue(value, factor)).toBe(expected);
+});
+
+test('a delta in inches ends with its unit, so that "in" cannot read as a preposition', () => {
+  const pair = { weekStart: '2026-03-02', x: 80, y: -0.381 };
+  const combination = { factor: 'adherencePct', measure: 'waistDelta', lag: 1 } as const;
+
+  expect(describePairDelta(pair, combination, 'in')).toBe('Waist the following week: −0.15 in');
 });
