@@ -5,7 +5,7 @@ import type { Timestamp } from '../utils/timestamps';
 import type { HealthDaily } from './records';
 import { dateSchema } from './schemas';
 
-const HEALTH_METRICS = ['exerciseMin', 'activeEnergyKcal'] as const;
+const CACHED_METRICS = ['exerciseMin', 'activeEnergyKcal'] as const;
 
 /** With the current week, this stays inside the 30 days that Health Connect always allows. */
 const RECENT_FULL_WEEK_COUNT = 3;
@@ -16,7 +16,7 @@ export type HealthReading = Omit<HealthDaily, 'fetchedAt'>;
 export const healthCoverageSchema = v.object({
   from: dateSchema,
   to: dateSchema,
-  knownMetrics: v.array(v.picklist(HEALTH_METRICS)),
+  knownMetrics: v.array(v.picklist(CACHED_METRICS)),
 });
 
 /** The consecutive days that have been read, and the metrics that had a value on any of them. */
@@ -58,7 +58,7 @@ export function extendCoverage(
   readings: readonly HealthReading[],
 ): HealthCoverage {
   const previous = coverage ?? { ...range, knownMetrics: [] };
-  const knownMetrics = HEALTH_METRICS.filter(
+  const knownMetrics = CACHED_METRICS.filter(
     metric =>
       previous.knownMetrics.includes(metric) || readings.some(reading => reading[metric] !== null),
   );
@@ -80,7 +80,7 @@ export function listChangedDays(
   const cachedDaysByDate = new Map(cachedDays.map(day => [day.date, day]));
   return readings.flatMap(reading => {
     const cached = cachedDaysByDate.get(reading.date);
-    const isChanged = HEALTH_METRICS.some(
+    const isChanged = CACHED_METRICS.some(
       metric => reading[metric] !== null && reading[metric] !== cached?.[metric],
     );
     const day = {

@@ -15,6 +15,7 @@ export interface DateRange {
 }
 
 export const DAYS_PER_WEEK = 7;
+export const DAYS_PER_YEAR = 365;
 export const MS_PER_DAY = 86_400_000;
 
 const ISO_DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
@@ -51,6 +52,11 @@ export function addDays(date: IsoDate, dayCount: number): IsoDate {
 /** Returns a negative count when `to` precedes `from`. */
 export function countDaysBetween(from: IsoDate, to: IsoDate): number {
   return toDayNumber(to) - toDayNumber(from);
+}
+
+/** Returns true when the dates are less than a year apart, in either order. */
+export function isWithinYear(first: IsoDate, second: IsoDate): boolean {
+  return Math.abs(countDaysBetween(first, second)) < DAYS_PER_YEAR;
 }
 
 /** Returns the day number of the Monday on or before `dayNumber`. */

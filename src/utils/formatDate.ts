@@ -1,4 +1,4 @@
-import { addDays, type DateRange, type IsoDate } from './dates';
+import { addDays, isWithinYear, type DateRange, type IsoDate } from './dates';
 import type { IsoTime } from './timestamps';
 
 const DATE_STYLES = {
@@ -63,10 +63,20 @@ export function formatRelativeDate(date: IsoDate, today: IsoDate, style: StyleWi
   return date === addDays(today, -1) ? 'Yesterday' : formatNearbyDate(date, today, style);
 }
 
-/** Formats both ends with their years, or one date when they are equal. */
-export function formatDateRange({ from, to }: DateRange): string {
-  const toText = formatDate(to, 'dayMonthYear');
-  return from === to ? toText : `${formatDate(from, 'dayMonthYear')} – ${toText}`;
+/**
+ * Returns "19 Oct – 6 Dec 2026", or one date when both ends are equal. Given `today`, it omits the
+ * years of a range that starts within a year of it.
+ */
+export function formatDateRange({ from, to }: DateRange, today?: IsoDate): string {
+  const isRecent = today !== undefined && isWithinYear(from, today);
+  const fromText = isRecent ? formatDate(from, 'dayMonth') : formatNearbyDate(from, to, 'dayMonth');
+  const toText = formatDate(to, isRecent ? 'dayMonth' : 'dayMonthYear');
+  return from === to ? toText : `${fromText} – ${toText}`;
+}
+
+/** Formats one day as `formatDateRange` does. */
+export function formatRecentDate(date: IsoDate, today: IsoDate): string {
+  return formatDateRange({ from: date, to: date }, today);
 }
 
 export function formatTime(time: IsoTime): string {

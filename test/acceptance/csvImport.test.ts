@@ -25,7 +25,7 @@ describe('the preview', () => {
   test('shows the date span and the mapping', async () => {
     await renderWithSample('withings');
 
-    expect(screen.getByText('3 Mar 2026 – 4 Mar 2026')).toBeOnTheScreen();
+    expect(screen.getByText('3 Mar – 4 Mar 2026')).toBeOnTheScreen();
     expect(screen.getByLabelText('Weight: “Weight (kg)” · kg')).toBeOnTheScreen();
     expect(screen.getByLabelText('Waist: Not in this file')).toBeOnTheScreen();
     expect(screen.getByLabelText('Body fat: “Fat mass (kg)” · kg to %')).toBeOnTheScreen();

@@ -75,6 +75,15 @@ test('Undo restores a deleted phase', async () => {
   expect(await repo.listRecords('phases')).toEqual([cut]);
 });
 
+test.each(['5 Oct – 6 Dec · 9 weeks', 'Since 7 Dec · 5 weeks'])(
+  'the list gives the dates and duration "%s"',
+  async text => {
+    await openPhases([cut, bulk]);
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  },
+);
+
 test('choosing a phase sets the range to its dates', async () => {
   await openPhases([cut, bulk]);
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { pairs } from 'd3-array';
+import { FakeHealthSource } from '../../dev/services/FakeHealthSource';
 import * as paths from '../../src/components/charts/paths';
 import * as dailyValues from '../../src/domain/dailyValues';
 import { colors } from '../../src/theme';
@@ -71,6 +72,13 @@ describe('the recomposition chart', () => {
     expect(screen.getAllByText(/^Dashed:/)[0]).toBeOnTheScreen();
   });
 
+  test('a value from over a year ago is dated with its month and year', async () => {
+    const measurements = [buildMeasurement({ date: '2025-03-04', weightKg: 82 })];
+    await openTrends('All', { records: { measurements } });
+
+    expect(screen.getByText('82.0 kg · Mar 2025')).toBeOnTheScreen();
+  });
+
   test('one measurement shows "Need more data" in place of every chart', async () => {
     await openTrends('4w', { records: { measurements: buildRecomposition(1) } });
 
@@ -107,13 +115,20 @@ describe('habits', () => {
     await openTrends('4w', { records: { moods: [buildMood({ score: 4 })] } });
 
     expect(screen.getByText('4.0')).toBeOnTheScreen();
-    expect(screen.getByText('A line needs moods in two weeks.')).toBeOnTheScreen();
+    expect(screen.getByText('A line needs a mood in two different weeks.')).toBeOnTheScreen();
   });
 
   test('ten years merge into bars that the header explains', async () => {
     await openTrends('All', { records: { meals: [buildMealDaysAgo(3649), buildMealDaysAgo(0)] } });
 
     expect(screen.getByText('Each bar is the weekly average of 13 weeks.')).toBeOnTheScreen();
+  });
+
+  test('the dates of the last merged bar end today, not on the coming Sunday', async () => {
+    const records = { meals: [buildMealDaysAgo(3649)] };
+    await openTrends('All', { records, now: '2027-01-06T09:00:00' });
+
+    expect(screen.getByText('12 Oct – 6 Jan')).toBeOnTheScreen();
   });
 });
 
@@ -167,7 +182,7 @@ describe('the cursor', () => {
   });
 
   test('a drag recomputes no series and rebuilds no path', async () => {
-    const spies = [jest.spyOn(dailyValues, 'computeDailyValues'), jest.spyOn(paths, 'projectLine')];
+    const spies = [jest.spyOn(dailyValues, 'visitDailyMeans'), jest.spyOn(paths, 'projectLine')];
     await selectChoice('12w');
     spies.forEach(spy => expect(spy).toHaveBeenCalled());
     spies.forEach(spy => spy.mockClear());
@@ -210,6 +225,24 @@ describe('the health overlay', () => {
     await selectChoice('Active energy');
 
     expect(screen.getAllByText(/^[\d,]+ kcal this week$/)).toHaveLength(2);
+  });
+
+  describe('with only active energy, from this week', () => {
+    beforeEach(() => {
+      const health = new FakeHealthSource();
+      health.readDaily = async () => [{ date: TODAY, exerciseMin: null, activeEnergyKcal: 500 }];
+      return openTrends('4w', { ...options, services: { health } });
+    });
+
+    test('does not say that nothing was recorded', () => {
+      expect(screen.queryByText('Nothing recorded in this range')).toBeNull();
+    });
+
+    test('explains the crosses of the earlier weeks under both charts', async () => {
+      await selectChoice('Active energy');
+
+      expect(screen.getAllByText(/× means no data/)).toHaveLength(2);
+    });
   });
 });
 

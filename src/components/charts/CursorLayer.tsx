@@ -1,26 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { findNearestPoint } from '../../domain/series';
 import { colors, radius } from '../../theme';
-import { findBar, layOutBar } from './barLayout';
+import { layOutBar } from './barLayout';
 import type { Plot } from './plot';
-import type { TimeChartModel } from './timeChartModel';
+import { findBar, findMarkedPoint, type TimeChartModel } from './timeChartModel';
 
 export interface CursorLayerProps {
   model: TimeChartModel;
   plot: Plot;
   /** Null marks the last point and the last bar, and draws no cursor line. */
   dayNumber: number | null;
-  hasMarkers: boolean;
 }
 
 /** Made of views, because any change inside an SVG makes the phone rasterise all of it again. */
-export function CursorLayer({
-  model,
-  plot,
-  dayNumber,
-  hasMarkers,
-}: CursorLayerProps): ReactElement {
+export function CursorLayer({ model, plot, dayNumber }: CursorLayerProps): ReactElement {
   const { bars, lines, axes } = model;
   const bar = bars && findBar(bars.bars, dayNumber);
   const markerSize = axes ? 11 : 8;
@@ -44,12 +37,12 @@ export function CursorLayer({
           ]}
         />
       )}
-      {lines.map(({ color, points }) => {
-        const point = hasMarkers && findNearestPoint(points, dayNumber);
+      {lines.map(line => {
+        const point = findMarkedPoint(line, dayNumber);
         return (
           point && (
             <View
-              key={color}
+              key={line.color}
               style={[
                 styles.marker,
                 {
@@ -57,7 +50,7 @@ export function CursorLayer({
                   top: plot.y(point.value) - markerSize / 2,
                   width: markerSize,
                   height: markerSize,
-                  backgroundColor: color,
+                  backgroundColor: line.color,
                 },
               ]}
             />

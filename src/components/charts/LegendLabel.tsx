@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing } from '../../theme';
-import { AppText } from '../AppText';
+import { ReadoutText } from './ReadoutText';
 
 export interface LegendLabelProps {
   color: string;
   label: string;
 }
 
-/** The name of a series after a dot of its colour. */
+/** The name or value of a series after a dot of its colour. */
 export function LegendLabel({ color, label }: LegendLabelProps): ReactElement {
   return (
     <View style={styles.row}>
       <View style={[styles.dot, { backgroundColor: color }]} />
-      <AppText variant="caption" color={colors.textSecondary} style={styles.label}>
+      <ReadoutText color={colors.textSecondary} style={styles.label}>
         {label}
-      </AppText>
+      </ReadoutText>
     </View>
   );
 }

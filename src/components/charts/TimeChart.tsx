@@ -12,8 +12,8 @@ import { createPlot, type Insets, type Plot } from './plot';
 import { buildTimeTicks } from './ticks';
 import type { TimeChartModel } from './timeChartModel';
 
-/** Every chart with axes has this inset on both sides, so that their time axes line up. */
-const VALUE_AXIS_WIDTH = 32;
+/** Fits a label such as "−100". Every chart with axes has it on both sides, so that they line up. */
+const VALUE_AXIS_WIDTH = 34;
 /** Leaves room for a marker or half a label at the edge of the plot. */
 const EDGE_INSET = 6;
 const COMPACT_INSETS: Insets = { top: 4, right: 4, bottom: 4, left: 1 };
@@ -24,8 +24,6 @@ export interface TimeChartProps {
   /** The height of the plot, without its axes and band labels. */
   plotHeight: number;
   cursorDay?: number | null;
-  /** False hides the dot on each line's point nearest to the cursor. */
-  hasMarkers?: boolean;
   /** Makes the chart respond to taps and horizontal drags. */
   onCursorMove?: (dayNumber: number) => void;
 }
@@ -83,7 +81,6 @@ function SizedChart({
   width,
   height,
   cursorDay = null,
-  hasMarkers = true,
   onCursorMove,
 }: Omit<TimeChartProps, 'plotHeight'> & Size): ReactElement {
   const plot = useMemo(() => {
@@ -96,7 +93,7 @@ function SizedChart({
   return (
     <>
       <MemoizedDrawing model={model} plot={plot} width={width} height={height} />
-      <CursorLayer model={model} plot={plot} dayNumber={cursorDay} hasMarkers={hasMarkers} />
+      <CursorLayer model={model} plot={plot} dayNumber={cursorDay} />
       {onCursorMove && <CursorSurface plot={plot} days={model.days} onMove={onCursorMove} />}
     </>
   );

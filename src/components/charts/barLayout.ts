@@ -55,11 +55,3 @@ export function buildNoDataPath({ left, width }: BarRect, plot: Plot): string {
   const x = left + (width - size) / 2;
   return `M${x},${plot.bottom - 1}l${size},${-size}m${-size},0l${size},${size}`;
 }
-
-/** Returns the bar that covers `dayNumber`, or the last bar when `dayNumber` is null. */
-export function findBar<Bar extends { days: Domain }>(
-  bars: readonly Bar[],
-  dayNumber: number | null,
-): Bar | undefined {
-  return dayNumber === null ? bars.at(-1) : bars.find(bar => dayNumber <= bar.days[1]);
-}

@@ -1,6 +1,6 @@
 import { max, min, nice, pairs, ticks } from 'd3-array';
 import { scaleUtc } from 'd3-scale';
-import { fromDayNumber, getWeekStartDayNumber, MS_PER_DAY } from '../../utils/dates';
+import { DAYS_PER_YEAR, fromDayNumber, getWeekStartDayNumber, MS_PER_DAY } from '../../utils/dates';
 import { formatDate } from '../../utils/formatDate';
 import { formatDecimal } from '../../utils/formatNumber';
 import { convertFromMetric, convertToMetric, type Unit } from '../../utils/units';
@@ -56,7 +56,7 @@ export function buildTimeTicks([firstDay, lastDay]: Domain): Tick[] {
   const dates = dayNumbers.map(fromDayNumber);
   const isMonthly = dates.length > 1 && dates.every(date => date.endsWith('-01'));
   if (isMonthly) {
-    const hasYears = lastDay - firstDay > 365;
+    const hasYears = lastDay - firstDay > DAYS_PER_YEAR;
     return dayNumbers.map(value => {
       const date = fromDayNumber(value);
       const isYearStart = hasYears && date.endsWith('-01-01');

@@ -1,6 +1,6 @@
 /** What a `TimeChart` draws, in day numbers and values. It holds no pixels. */
 import type { DailyValue } from '../../domain/dailyValues';
-import { isLineDrawable } from '../../domain/series';
+import { findNearestPoint, isLineDrawable } from '../../domain/series';
 import type { Domain } from './plot';
 import type { Tick } from './ticks';
 
@@ -15,6 +15,8 @@ export interface ChartLine {
   points: readonly ChartPoint[];
   /** Drawn as faint dots. */
   readings: readonly DailyValue[];
+  /** Set when each point stands for several days: those days, in date order and without gaps. */
+  periods?: readonly ChartBar[];
 }
 
 export interface ChartBar {
@@ -68,4 +70,28 @@ export function isDrawable({ lines, bars }: TimeChartModel): boolean {
   return lines.length > 0
     ? lines.some(line => isLineDrawable(line.points))
     : (bars?.bars.some(bar => bar.value !== null) ?? false);
+}
+
+/** Returns true when the chart draws a cross in place of a bar. */
+export function hasMissingBars(model: TimeChartModel): boolean {
+  return isDrawable(model) && (model.bars?.bars.some(bar => bar.value === null) ?? false);
+}
+
+/** Returns the bar that covers `dayNumber`, or the last bar when `dayNumber` is null. */
+export function findBar<Bar extends { days: Domain }>(
+  bars: readonly Bar[],
+  dayNumber: number | null,
+): Bar | undefined {
+  return dayNumber === null ? bars.at(-1) : bars.find(bar => dayNumber <= bar.days[1]);
+}
+
+/** Returns the point of the period that covers `dayNumber`, or without periods the nearest one. */
+export function findMarkedPoint(
+  { points, periods }: ChartLine,
+  dayNumber: number | null,
+): ChartPoint | undefined {
+  const days = periods && findBar(periods, dayNumber)?.days;
+  return days
+    ? points.find(point => point.dayNumber >= days[0] && point.dayNumber <= days[1])
+    : findNearestPoint(points, dayNumber);
 }

@@ -1,4 +1,4 @@
-import { getRangeEndingOn, type IsoDate } from '../../utils/dates';
+import { DAYS_PER_YEAR, getRangeEndingOn, type IsoDate } from '../../utils/dates';
 import type { PhaseKind } from '../records';
 import { PERIOD_DAY_COUNTS } from '../seriesRanges';
 import type { CompletedWeek } from './completedWeeks';
@@ -8,7 +8,7 @@ import type { DeltaMeasure, Factor, Lag } from './variables';
 export const INSIGHT_PERIODS = ['12w', '26w', '1y', 'all'] as const;
 export type InsightPeriod = (typeof INSIGHT_PERIODS)[number];
 
-const DAY_COUNTS = { ...PERIOD_DAY_COUNTS, '1y': 365 };
+const DAY_COUNTS = { ...PERIOD_DAY_COUNTS, '1y': DAYS_PER_YEAR };
 
 export interface PairFilter {
   /** Keeps pairs whose delta week starts on or after this date. Null keeps all. */

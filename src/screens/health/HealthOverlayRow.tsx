@@ -2,9 +2,10 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { LegendLabel } from '../../components/charts/LegendLabel';
 import { ListRow } from '../../components/ListRow';
 import { Switch } from '../../components/Switch';
-import { colors, radius, spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { HealthAccessNotice } from './HealthAccessNotice';
 import { SUBTITLES, type HealthRowVariant } from './healthMessages';
 import { useHealthOverlay } from './useHealthOverlay';
@@ -14,7 +15,7 @@ const TITLE = 'Health overlay';
 export interface HealthOverlayRowProps {
   /** `settings` is a row of a `RowGroup`. `chart` has no icon or padding and sits inside a card. */
   variant: HealthRowVariant;
-  /** The value of the drawn bars, such as "285 min this week". Omit it when none are drawn. */
+  /** For `chart`: the bar's value, such as "285 min this week". Omit it when there is no data. */
   valueLine?: string;
 }
 
@@ -22,7 +23,7 @@ export interface HealthOverlayRowProps {
 export function HealthOverlayRow({ variant, valueLine }: HealthOverlayRowProps): ReactElement {
   const { status, isOn, setOverlayEnabled, openSystemSettings } = useHealthOverlay();
   const hasValue = isOn && valueLine !== undefined;
-  const subtitle = hasValue ? valueLine : SUBTITLES[variant][status];
+  const subtitle = SUBTITLES[variant][status];
   const overlaySwitch = (
     <Switch
       label={TITLE}
@@ -46,12 +47,13 @@ export function HealthOverlayRow({ variant, valueLine }: HealthOverlayRowProps):
         <View style={styles.row}>
           <View style={styles.text}>
             <AppText variant="bodyStrong">{TITLE}</AppText>
-            <View style={styles.subtitle}>
-              {hasValue && <View style={styles.legendDot} />}
-              <AppText variant="caption" color={colors.textTertiary} style={styles.text}>
+            {hasValue ? (
+              <LegendLabel color={colors.seriesHealth} label={valueLine} />
+            ) : (
+              <AppText variant="caption" color={colors.textTertiary}>
                 {subtitle}
               </AppText>
-            </View>
+            )}
           </View>
           {overlaySwitch}
         </View>
@@ -68,13 +70,6 @@ export function HealthOverlayRow({ variant, valueLine }: HealthOverlayRowProps):
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
-  subtitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
-  legendDot: {
-    width: spacing.sm,
-    height: spacing.sm,
-    borderRadius: radius.pill,
-    backgroundColor: colors.seriesHealth,
-  },
   settingsNotice: { paddingHorizontal: spacing.md + 2, paddingBottom: spacing.xs },
   // The link's touch target already leaves space under its label.
   chartNotice: { paddingTop: spacing.sm, marginBottom: -spacing.sm },

@@ -1,12 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { LegendLabel } from '../../components/charts/LegendLabel';
+import { ReadoutText } from '../../components/charts/ReadoutText';
 import type { Choice } from '../../components/choices';
 import { Figure } from '../../components/Figure';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { buildSeries, SERIES_LABELS, type SeriesMeasure } from '../../domain/series';
+import { getChangeUnit } from '../../domain/seriesText';
 import { useSettings } from '../../hooks/contexts';
 import { useTrendsStore } from '../../state/trendsStore';
 import { colors, spacing } from '../../theme';
@@ -14,14 +15,9 @@ import { CardHeader } from './CardHeader';
 import { buildBodyChart } from './chartModels';
 import { LineChartLegend } from './LineChartLegend';
 import type { TrendsData } from './loadTrends';
+import { describeLines, describeRate, getSeriesReadout } from './seriesReadout';
 import { TrendChart } from './TrendChart';
-import {
-  describeChange,
-  describeCursor,
-  describeHealthValue,
-  describeRate,
-  readSeries,
-} from './trendsText';
+import { describeHealthValue } from './weeklyReadout';
 
 const MEASURE_CHOICES: Choice<SeriesMeasure>[] = [
   { value: 'bodyFatPct', label: SERIES_LABELS.bodyFatPct },
@@ -50,8 +46,7 @@ export function BodyCard({ data }: BodyCardProps): ReactElement {
     () => buildBodyChart(series, data, healthMetric),
     [series, data, healthMetric],
   );
-  const readout = readSeries(series, data, cursorDay);
-  const changeText = describeChange(series, readout, data.today);
+  const readout = getSeriesReadout(series, data, cursorDay);
   const rateText = describeRate(series);
 
   return (
@@ -65,26 +60,17 @@ export function BodyCard({ data }: BodyCardProps): ReactElement {
       />
       <CardHeader
         title={SERIES_LABELS[bodyMeasure]}
-        caption={describeCursor([series], cursorDay, data.today)}
+        caption={describeLines([series], cursorDay, data.today)}
         hasCursor={cursorDay !== null}
       />
       <View>
-        {readout && (
-          <Figure
-            value={readout.value}
-            unit={readout.date ? `${series.unit} · ${readout.date}` : series.unit}
-          />
+        {readout && <Figure value={readout.value} unit={readout.suffix} />}
+        {readout?.change && (
+          <ReadoutText color={colors.textSecondary}>
+            {readout.change} {getChangeUnit(series.unit)} since {readout.firstDate}
+          </ReadoutText>
         )}
-        {changeText !== null && (
-          <AppText variant="caption" color={colors.textSecondary}>
-            {changeText}
-          </AppText>
-        )}
-        {rateText !== null && (
-          <AppText variant="caption" color={colors.textTertiary}>
-            {rateText}
-          </AppText>
-        )}
+        {rateText !== null && <ReadoutText color={colors.textTertiary}>{rateText}</ReadoutText>}
         {model.bars && series.change !== null && (
           <LegendLabel
             color={colors.seriesHealth}

@@ -1,11 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ReadoutText } from '../../components/charts/ReadoutText';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Touchable } from '../../components/Touchable';
 import { setCursorDay } from '../../state/trendsStore';
-import { colors, MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
+
+/** Holds a touch target, or two lines of an enlarged caption. */
+const HEADER_HEIGHT = 48;
 
 export interface CardHeaderProps {
   title: string;
@@ -18,15 +21,15 @@ export interface CardHeaderProps {
 /** Its height does not depend on the caption, so that a chart never moves under a drag. */
 export function CardHeader({ title, caption, hasCursor }: CardHeaderProps): ReactElement {
   const captionText = (
-    <AppText
+    <ReadoutText
       variant={hasCursor ? 'captionStrong' : 'caption'}
       color={hasCursor ? colors.textPrimary : colors.textTertiary}
       align="right"
-      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      numberOfLines={2}
       style={styles.caption}
     >
       {caption}
-    </AppText>
+    </ReadoutText>
   );
   return (
     <View style={styles.header}>
@@ -51,12 +54,12 @@ export function CardHeader({ title, caption, hasCursor }: CardHeaderProps): Reac
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: MIN_TOUCH_SIZE,
+    height: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
-    marginVertical: -spacing.md,
+    marginVertical: -spacing.md - 2,
   },
   button: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   caption: { flexShrink: 1 },

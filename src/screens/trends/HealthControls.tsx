@@ -7,7 +7,7 @@ import { colors, spacing } from '../../theme';
 import { HealthOverlayRow } from '../health/HealthOverlayRow';
 import { hasFigure } from './chartModels';
 import type { TrendsData } from './loadTrends';
-import { describeHealthValue } from './trendsText';
+import { describeHealthValue } from './weeklyReadout';
 
 const METRIC_CHOICES = buildChoices(HEALTH_METRICS, {
   exerciseMin: 'Exercise minutes',
@@ -21,14 +21,15 @@ export interface HealthControlsProps {
 /** The overlay's switch, its value at the cursor, and the choice of what its bars show. */
 export function HealthControls({ data }: HealthControlsProps): ReactElement {
   const { cursorDay, healthMetric } = useTrendsStore();
-  const hasBars = hasFigure(data, healthMetric);
+  // After a partial grant, the metric that has data may not be the selected one.
+  const hasData = HEALTH_METRICS.some(metric => hasFigure(data, metric));
   return (
     <View style={styles.controls}>
       <HealthOverlayRow
         variant="chart"
-        valueLine={hasBars ? describeHealthValue(data, healthMetric, cursorDay) : undefined}
+        valueLine={hasData ? describeHealthValue(data, healthMetric, cursorDay) : undefined}
       />
-      {HEALTH_METRICS.some(metric => hasFigure(data, metric)) && (
+      {hasData && (
         <SegmentedControl
           label="Health overlay bars"
           choices={METRIC_CHOICES}

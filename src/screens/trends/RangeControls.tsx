@@ -9,9 +9,9 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { PHASE_KIND_LABELS } from '../../domain/labels';
 import type { Period, RangeSelection } from '../../domain/seriesRanges';
 import { selectTrendsRange } from '../../state/trendsStore';
-import { phaseColors } from '../../theme';
+import { phaseColors, spacing } from '../../theme';
+import { formatDateRange } from '../../utils/formatDate';
 import type { TrendsData } from './loadTrends';
-import { formatRange } from './trendsText';
 
 type RangeChoice = Period | 'all';
 
@@ -72,7 +72,7 @@ export function RangeNavigator({ data }: RangeNavigatorProps): ReactElement {
           </AppText>
         )}
         <AppText variant="bodyStrong" align="center">
-          {formatRange(range, today)}
+          {formatDateRange(range, today)}
         </AppText>
       </View>
       <IconButton
@@ -87,6 +87,6 @@ export function RangeNavigator({ data }: RangeNavigatorProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  navigator: { flexDirection: 'row', alignItems: 'center', marginVertical: -4 },
+  navigator: { flexDirection: 'row', alignItems: 'center', marginVertical: -spacing.xs },
   title: { flex: 1 },
 });

@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { LegendLabel } from '../../components/charts/LegendLabel';
+import { ReadoutText } from '../../components/charts/ReadoutText';
 import { SERIES_COLORS } from '../../components/charts/seriesLines';
 import { Figure } from '../../components/Figure';
 import { buildRecomposition, SERIES_LABELS, type Series } from '../../domain/series';
@@ -15,8 +15,8 @@ import { buildRecompositionChart } from './chartModels';
 import { HealthControls } from './HealthControls';
 import { LineChartLegend } from './LineChartLegend';
 import type { TrendsData } from './loadTrends';
+import { describeLines, describeRate, getSeriesReadout } from './seriesReadout';
 import { TrendChart } from './TrendChart';
-import { describeCursor, describeRate, readSeries } from './trendsText';
 
 interface SeriesFiguresProps {
   series: Series;
@@ -25,8 +25,7 @@ interface SeriesFiguresProps {
 }
 
 function SeriesFigures({ series, data, cursorDay }: SeriesFiguresProps): ReactElement {
-  const readout = readSeries(series, data, cursorDay);
-  const valueText = readout ? `${readout.value} ${series.unit}` : 'No readings';
+  const readout = getSeriesReadout(series, data, cursorDay);
   const rateText = describeRate(series);
   return (
     <View style={styles.figures}>
@@ -36,14 +35,10 @@ function SeriesFigures({ series, data, cursorDay }: SeriesFiguresProps): ReactEl
       ) : (
         <Figure value={MISSING_VALUE} color={colors.textTertiary} />
       )}
-      <AppText variant="caption" color={colors.textSecondary}>
-        {readout?.date ? `${valueText} · ${readout.date}` : valueText}
-      </AppText>
-      {rateText !== null && (
-        <AppText variant="caption" color={colors.textTertiary}>
-          {rateText}
-        </AppText>
-      )}
+      <ReadoutText color={colors.textSecondary}>
+        {readout ? `${readout.value} ${readout.suffix}` : 'No readings'}
+      </ReadoutText>
+      {rateText !== null && <ReadoutText color={colors.textTertiary}>{rateText}</ReadoutText>}
     </View>
   );
 }
@@ -69,7 +64,7 @@ export function RecompositionCard({ data }: RecompositionCardProps): ReactElemen
     <Card style={styles.card}>
       <CardHeader
         title="Recomposition"
-        caption={describeCursor([waist, weight], cursorDay, data.today)}
+        caption={describeLines([waist, weight], cursorDay, data.today)}
         hasCursor={cursorDay !== null}
       />
       <View style={styles.columns}>

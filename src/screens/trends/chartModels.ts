@@ -23,7 +23,7 @@ import { colors, phaseColors } from '../../theme';
 import { countDaysBetween, toDayNumber, type DateRange } from '../../utils/dates';
 import { formatSigned } from '../../utils/formatNumber';
 import type { TrendsData } from './loadTrends';
-import type { ChartedFigure } from './trendsText';
+import type { ChartedFigure } from './weeklyReadout';
 
 const RECOMPOSITION_TICK_COUNT = 5;
 const BODY_TICK_COUNT = 3;
@@ -36,7 +36,7 @@ function toDays({ from, to }: DateRange): Domain {
   return [toDayNumber(from), toDayNumber(to)];
 }
 
-function hasReadings({ range }: TrendsData): boolean {
+function shouldDrawReadings({ range }: TrendsData): boolean {
   return countDaysBetween(range.from, range.to) < PERIOD_DAY_COUNTS['26w'];
 }
 
@@ -77,7 +77,7 @@ export function buildRecompositionChart(
   healthMetric: HealthMetric,
 ): TimeChartModel {
   const { waist, weight } = recomposition;
-  const model = buildRecompositionModel(recomposition, hasReadings(data));
+  const model = buildRecompositionModel(recomposition, shouldDrawReadings(data));
   const values = roundDomain(model.values, waist.unit, RECOMPOSITION_TICK_COUNT);
   const leftTicks = buildValueTicks(values, waist.unit, RECOMPOSITION_TICK_COUNT, formatSigned);
   const rightTicks = buildValueTicks(values, weight.unit, RECOMPOSITION_TICK_COUNT, formatSigned);
@@ -100,7 +100,7 @@ export function buildBodyChart(
   data: TrendsData,
   healthMetric: HealthMetric,
 ): TimeChartModel {
-  const lines = [buildValueLine(series, hasReadings(data))];
+  const lines = [buildValueLine(series, shouldDrawReadings(data))];
   const extent = computeLineDomain(lines, 'value', MIN_BODY_SPAN);
   const values = roundDomain(extent, series.unit, BODY_TICK_COUNT);
   return {

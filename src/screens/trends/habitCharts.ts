@@ -11,7 +11,7 @@ import {
 import { colors } from '../../theme';
 import { buildBars, buildTimeline } from './chartModels';
 import type { TrendsData } from './loadTrends';
-import { describeFigure } from './trendsText';
+import { summarizeFigure } from './weeklyReadout';
 
 const MIN_WORKOUT_AXIS_MAX = 4;
 
@@ -32,11 +32,11 @@ export const HABITS: Record<Habit, { label: string; color: string; requirement: 
   moodAvg: {
     label: 'Mood',
     color: colors.seriesMood,
-    requirement: 'A line needs moods in two weeks.',
+    requirement: 'A line needs a mood in two different weeks.',
   },
 };
 
-export interface HabitChart {
+interface HabitChart {
   habit: Habit;
   model: TimeChartModel;
 }
@@ -47,7 +47,7 @@ function buildMoodLine(bars: readonly ChartBar[], [firstDay, lastDay]: Domain): 
     const dayNumber = (Math.max(days[0], firstDay) + Math.min(days[1], lastDay)) / 2;
     return value === null ? [] : [{ dayNumber, value, isDashed: bars[index - 1]?.value === null }];
   });
-  return { color: HABITS.moodAvg.color, points, readings: [] };
+  return { color: HABITS.moodAvg.color, points, readings: [], periods: bars };
 }
 
 function getHabitDomain(habit: Habit, bars: readonly ChartBar[]): Domain {
@@ -74,7 +74,7 @@ function buildHabitChart(habit: Habit, data: TrendsData): TimeChartModel {
   return {
     ...timeline,
     ...marks,
-    summary: describeFigure(data, habit, label),
+    summary: `${label} chart. ${summarizeFigure(data, habit)}`,
     values,
     axes: { left: { ticks }, hasTimeLabels: false, hasBandLabels: false },
   };
@@ -88,8 +88,4 @@ export function buildHabitCharts(data: TrendsData): HabitChart[] {
     lowestAxes.hasTimeLabels = true;
   }
   return charts;
-}
-
-export function hasMissingBars(model: TimeChartModel): boolean {
-  return isDrawable(model) && (model.bars?.bars.some(bar => bar.value === null) ?? false);
 }

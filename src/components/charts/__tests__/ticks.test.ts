@@ -58,7 +58,7 @@ describe('time ticks', () => {
         fc.integer({ min: 250, max: 400 }),
         (lastDay, dayCount, width) => {
           const firstDay = lastDay - dayCount + 1;
-          const getX = scaleLinear([firstDay - 0.5, lastDay + 0.5], [32, width - 32]);
+          const getX = scaleLinear([firstDay - 0.5, lastDay + 0.5], [34, width - 34]);
           const ticks = selectFittingTicks(buildTimeTicks([firstDay, lastDay]), getX, width);
           const edges = ticks.map(({ value, label }) => ({
             left: getX(value) - estimateLabelWidth(label) / 2,

@@ -10,6 +10,7 @@ import { ListRow } from '../../../components/ListRow';
 import { MessageCard } from '../../../components/MessageCard';
 import { QueryContent } from '../../../components/QueryContent';
 import { RowGroup } from '../../../components/RowGroup';
+import { PHASE_KIND_LABELS } from '../../../domain/labels';
 import { computePhaseSpans, type PhaseSpan } from '../../../domain/phases';
 import type { Phase } from '../../../domain/records';
 import { useToday } from '../../../hooks/contexts';
@@ -18,7 +19,7 @@ import { SheetLayout } from '../../../sheets/SheetLayout';
 import { closeSheet, openSheet } from '../../../state/sheetStore';
 import { selectTrendsRange } from '../../../state/trendsStore';
 import { colors, phaseColors, spacing } from '../../../theme';
-import { describePhaseSpan } from '../trendsText';
+import { describePhaseSpan } from './describePhaseSpan';
 import { PhaseSheet } from './PhaseSheet';
 
 interface PhaseRowProps {
@@ -28,7 +29,8 @@ interface PhaseRowProps {
 
 function PhaseRow({ span, onEdit }: PhaseRowProps): ReactElement {
   const { id, kind } = span.phase;
-  const { title, dates } = describePhaseSpan(span, useToday());
+  const title = PHASE_KIND_LABELS[kind];
+  const dates = describePhaseSpan(span, useToday());
 
   function showPhase(): void {
     selectTrendsRange({ kind: 'phase', phaseId: id });

@@ -1,18 +1,12 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { FlatList } from 'react-native-actions-sheet';
+import { useState, type ReactElement } from 'react';
 import { buildChoices } from '../../../components/choices';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useSettings } from '../../../hooks/contexts';
 import { SheetLayout } from '../../../sheets/SheetLayout';
+import { WeekTable } from '../../../sheets/WeekTable';
 import { ChartNote } from '../ChartNote';
 import type { TrendsData } from '../loadTrends';
-import { getWeekColumns, type WeekSection } from './weekColumns';
-import { HeaderRow, WeekRow } from './WeekRows';
-
-const MAX_LIST_HEIGHT_FRACTION = 0.55;
-/** In screen heights. Only this much of a long table is mounted at a time. */
-const LIST_WINDOW_SIZE = 7;
+import { describeRow, formatCells, getWeekColumns, type WeekSection } from './weekColumns';
 
 const SECTION_LABELS: Record<WeekSection, string> = {
   body: 'Body',
@@ -32,9 +26,7 @@ export interface WeekTableSheetProps {
 
 export function WeekTableSheet({ data }: WeekTableSheetProps): ReactElement {
   const settings = useSettings();
-  const maxHeight = useWindowDimensions().height * MAX_LIST_HEIGHT_FRACTION;
   const [section, setSection] = useState<WeekSection>('body');
-  const newestFirst = useMemo(() => [...data.weeks].reverse(), [data]);
   const sections: WeekSection[] = settings.healthOverlay
     ? ['body', 'habits', 'health']
     : ['body', 'habits'];
@@ -53,23 +45,12 @@ export function WeekTableSheet({ data }: WeekTableSheetProps): ReactElement {
         onChange={setSection}
         isInset
       />
-      <View style={styles.table}>
-        <HeaderRow columns={columns} />
-        <FlatList
-          role="list"
-          aria-label="Weeks"
-          tabIndex={0}
-          data={newestFirst}
-          keyExtractor={week => week.weekStart}
-          renderItem={({ item }) => <WeekRow columns={columns} week={item} />}
-          windowSize={LIST_WINDOW_SIZE}
-          style={{ maxHeight }}
-        />
-      </View>
+      <WeekTable
+        weeks={data.weeks}
+        header={[['Week of'], ...columns.map(({ title, subtitle }) => [title, subtitle])]}
+        getCells={week => formatCells(columns, week)}
+        describeWeek={week => describeRow(columns, week)}
+      />
     </SheetLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  table: { flexShrink: 1 },
-});

@@ -3,19 +3,20 @@ import { getMeasureUnit, MEASURE_LABELS, type Measure } from '../../../domain/me
 import { formatAverage, formatChange } from '../../../domain/seriesText';
 import type { WeekFigure } from '../../../domain/weekGroups';
 import type { Week } from '../../../domain/weeks';
-import { formatDecimal, formatInteger } from '../../../utils/formatNumber';
+import { formatDate } from '../../../utils/formatDate';
+import { formatDecimal, formatInteger, MISSING_VALUE } from '../../../utils/formatNumber';
 import type { UnitSettings } from '../../../utils/units';
-import { FIGURE_FORMATS } from '../trendsText';
+import { FIGURE_FORMATS } from '../weeklyReadout';
 
 export type WeekSection = 'body' | 'habits' | 'health';
 
-export interface WeekField {
+interface WeekField {
   figure: WeekFigure;
   spokenName: string;
   format: (value: number) => string;
 }
 
-export interface WeekColumn {
+interface WeekColumn {
   title: string;
   subtitle: string;
   /** The lines of each cell, from the top. */
@@ -94,15 +95,23 @@ export function getWeekColumns(section: WeekSection, units: UnitSettings): WeekC
 }
 
 /** Returns null when `week` has no value for the field. */
-export function formatField({ figure, format }: WeekField, week: Week): string | null {
+function formatField({ figure, format }: WeekField, week: Week): string | null {
   const value = week[figure];
   return value === null ? null : format(value);
 }
 
-/** Returns what a screen reader says for the cells of a row. */
-export function describeCells(columns: readonly WeekColumn[], week: Week): string {
-  return columns
+/** Returns the lines of each cell in the row of `week`, starting with its date. */
+export function formatCells(columns: readonly WeekColumn[], week: Week): string[][] {
+  return [
+    [formatDate(week.weekStart, 'dayMonth'), week.weekStart.slice(0, 4)],
+    ...columns.map(({ fields }) => fields.map(field => formatField(field, week) ?? MISSING_VALUE)),
+  ];
+}
+
+/** Returns what a screen reader says for the row of `week`. */
+export function describeRow(columns: readonly WeekColumn[], week: Week): string {
+  const figures = columns
     .flatMap(column => column.fields)
-    .map(field => `${field.spokenName} ${formatField(field, week) ?? 'no data'}`)
-    .join(', ');
+    .map(field => `${field.spokenName} ${formatField(field, week) ?? 'no data'}`);
+  return `Week of ${formatDate(week.weekStart, 'dayMonthYear')}: ${figures.join(', ')}`;
 }
