@@ -8,8 +8,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import Smile from 'lucide-react-native/icons/smile';
 import Utensils from 'lucide-react-native/icons/utensils';
-import type { Entry } from '../domain/entry/describeEntry';
-import type { EntryCollection, Rating } from '../domain/records';
+import type { Entry, EntryCollection, Rating } from '../domain/records';
 import { colors } from '../theme';
 
 export interface EntryIcon {

@@ -1,7 +1,6 @@
 import { groups, sort } from 'd3-array';
 import type { IsoDate } from '../utils/dates';
-import type { Entry } from './entry/describeEntry';
-import { getRecordDate, type RecordSet } from './records';
+import { getRecordDate, type Entry, type RecordSet } from './records';
 
 export type LogItem =
   | { type: 'day'; key: string; date: IsoDate }

@@ -25,6 +25,9 @@ export type TaggedRecord<C extends Collection = Collection> = {
   [K in C]: { collection: K; record: RecordOf<K> };
 }[C];
 
+/** A record that the Log lists. */
+export type Entry = TaggedRecord<EntryCollection>;
+
 export type Measurement = RecordOf<'measurements'>;
 export type Meal = RecordOf<'meals'>;
 export type Workout = RecordOf<'workouts'>;

@@ -55,7 +55,7 @@ const idSchema = createTextSchema(
   `text of 1 to ${ID_MAX_LENGTH} characters`,
 );
 
-export const noteSchema = v.nullable(
+const noteSchema = v.nullable(
   createTextSchema(
     text => isStorableText(text, NOTE_MAX_LENGTH),
     `text of up to ${NOTE_MAX_LENGTH} characters`,
@@ -91,7 +91,7 @@ export const workoutTypeSchema = createChoiceSchema(WORKOUT_TYPES);
 
 const auditFields = { createdAt: timestampSchema, updatedAt: timestampSchema };
 
-export const measurementSchema = v.pipe(
+const measurementSchema = v.pipe(
   v.object({ id: idSchema, date: dateSchema, ...measureSchemas, note: noteSchema, ...auditFields }),
   v.forward(
     v.check(
@@ -102,7 +102,7 @@ export const measurementSchema = v.pipe(
   ),
 );
 
-export const mealSchema = v.object({
+const mealSchema = v.object({
   id: idSchema,
   timestamp: timestampSchema,
   onPlan: v.boolean('true or false'),
@@ -111,7 +111,7 @@ export const mealSchema = v.object({
   ...auditFields,
 });
 
-export const workoutSchema = v.object({
+const workoutSchema = v.object({
   id: idSchema,
   timestamp: timestampSchema,
   type: workoutTypeSchema,
@@ -122,7 +122,7 @@ export const workoutSchema = v.object({
   ...auditFields,
 });
 
-export const moodSchema = v.object({
+const moodSchema = v.object({
   id: idSchema,
   date: dateSchema,
   score: ratingSchema,
@@ -131,7 +131,7 @@ export const moodSchema = v.object({
   ...auditFields,
 });
 
-export const phaseSchema = v.object({
+const phaseSchema = v.object({
   id: idSchema,
   kind: createChoiceSchema(PHASE_KINDS),
   startDate: dateSchema,

@@ -1,5 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { Repo } from '../db/Repo';
 import { useRepo } from './contexts';
 import { RECORDS_QUERY_KEY } from './queryClient';
@@ -7,21 +12,27 @@ import { RECORDS_QUERY_KEY } from './queryClient';
 /** A query's name followed by every value that its result depends on, other than the records. */
 type RecordsQueryKey = readonly [name: string, ...dependencies: unknown[]];
 
-/**
- * Loads data for a tab. Visited tabs stay mounted, so the query runs only while its tab is focused.
- * When `key` changes, the previous result stays on screen until the new one is ready.
- */
-export function useScreenQuery<Data>(
+/** When `key` changes, the previous result stays on screen until the new one is ready. */
+function useRecordsQuery<Data>(
   key: RecordsQueryKey,
   load: (repo: Repo) => Promise<Data>,
+  options: Pick<UseQueryOptions, 'subscribed' | 'gcTime'>,
 ): UseQueryResult<Data> {
   const repo = useRepo();
   return useQuery({
     queryKey: [...RECORDS_QUERY_KEY, ...key],
     queryFn: () => load(repo),
     placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
+    ...options,
   });
+}
+
+/** Loads data for a tab. Visited tabs stay mounted, so it runs only while its tab is focused. */
+export function useScreenQuery<Data>(
+  key: RecordsQueryKey,
+  load: (repo: Repo) => Promise<Data>,
+): UseQueryResult<Data> {
+  return useRecordsQuery(key, load, { subscribed: useIsFocused() });
 }
 
 /** Loads data for a sheet. The result is dropped on close, so a sheet never opens on stale data. */
@@ -29,11 +40,5 @@ export function useSheetQuery<Data>(
   key: RecordsQueryKey,
   load: (repo: Repo) => Promise<Data>,
 ): UseQueryResult<Data> {
-  const repo = useRepo();
-  return useQuery({
-    queryKey: [...RECORDS_QUERY_KEY, ...key],
-    queryFn: () => load(repo),
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  });
+  return useRecordsQuery(key, load, { gcTime: 0 });
 }

@@ -26,7 +26,7 @@ const STYLES_WITH_YEAR = {
   long: 'longYear',
 } as const;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 type StyleWithoutYear = keyof typeof STYLES_WITH_YEAR;
 
 const formatters = new Map<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>();

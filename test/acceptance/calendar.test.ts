@@ -90,3 +90,31 @@ test('the meal counters reset at midnight while the app is open', async () => {
 
   expect(screen.getByText('0 on plan · 0 off plan')).toBeOnTheScreen();
 });
+
+describe('a sheet that stays open past midnight', () => {
+  async function openSheetBeforeMidnight(buttonName: string) {
+    const app = await renderApp({ now: '2027-01-10T23:59:58' });
+    await pressButton(buttonName);
+    await advanceTime(2000);
+    return app;
+  }
+
+  test('stores a measurement on the day on which it opened', async () => {
+    const { repo } = await openSheetBeforeMidnight('Log measurement');
+
+    await typeOnKeypad('82');
+    await pressButton('Save');
+
+    expect(await repo.listRecords('measurements')).toMatchObject([{ date: '2027-01-10' }]);
+  });
+
+  test('stores a meal with the time of the save', async () => {
+    const { repo } = await openSheetBeforeMidnight('Log meal');
+
+    await pressButton('On plan');
+
+    expect(await repo.listRecords('meals')).toMatchObject([
+      { timestamp: expect.stringMatching(/^2027-01-11T00:00/) },
+    ]);
+  });
+});

@@ -54,6 +54,15 @@ test('pages list every day once', async () => {
   expect(items.filter(item => item.type === 'day').map(item => item.date)).toEqual(dates);
 });
 
+test('saving an edit leaves an untouched note identical', async () => {
+  const { repo } = await renderLog({ meals: [buildMeal({ note: ' Oats\n' })] });
+
+  await pressButton(/On plan/);
+  await pressButton('Off plan');
+
+  expect(await repo.listRecords('meals')).toMatchObject([{ onPlan: false, note: ' Oats\n' }]);
+});
+
 test('acceptance check 10: Undo restores a meal as it was edited', async () => {
   await renderLog({ meals: [buildMeal({ onPlan: true })] });
 

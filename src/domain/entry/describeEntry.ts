@@ -1,9 +1,7 @@
 import type { UnitSettings } from '../../utils/units';
 import { MEAL_SLOT_LABELS, MOOD_LABELS, WORKOUT_TYPE_LABELS } from '../labels';
 import { formatMeasureReading, getMeasureUnit, MEASURES } from '../measures';
-import type { EntryCollection, Measurement, TaggedRecord } from '../records';
-
-export type Entry = TaggedRecord<EntryCollection>;
+import type { Entry, Measurement } from '../records';
 
 export interface EntryDescription {
   title: string;

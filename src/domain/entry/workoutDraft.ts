@@ -12,7 +12,7 @@ export interface WorkoutDefaults {
 
 const DURATION_STEP_MIN = 5;
 
-export const DURATION_RANGE_MESSAGE = `Duration must be between ${DURATION_LIMITS_MIN.min} and ${DURATION_LIMITS_MIN.max} min.`;
+const DURATION_RANGE_MESSAGE = `Duration must be between ${DURATION_LIMITS_MIN.min} and ${DURATION_LIMITS_MIN.max} min.`;
 
 export function getWorkoutDefaults(lastUsed: WorkoutSettings | null): WorkoutDefaults {
   return {
@@ -26,6 +26,14 @@ export function getWorkoutDefaults(lastUsed: WorkoutSettings | null): WorkoutDef
 export function parseDuration(text: string): number | null {
   const durationMin = /^\d+$/.test(text.trim()) ? Number(text) : null;
   return v.is(durationSchema, durationMin) ? durationMin : null;
+}
+
+/**
+ * Returns the message for an invalid duration, or null. An imported workout may have no duration,
+ * so its `initialText` is always accepted.
+ */
+export function validateDuration(text: string, initialText: string): string | null {
+  return text === initialText || parseDuration(text) !== null ? null : DURATION_RANGE_MESSAGE;
 }
 
 /** Moves `durationMin` to the next multiple of five in `direction`, within the limits. */

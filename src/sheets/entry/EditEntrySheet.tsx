@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Entry } from '../../domain/entry/describeEntry';
+import type { Entry } from '../../domain/records';
 import { MealSheet } from './meal/MealSheet';
 import { MeasurementSheet } from './measurement/MeasurementSheet';
 import { MoodSheet } from './mood/MoodSheet';

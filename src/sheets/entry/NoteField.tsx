@@ -2,34 +2,36 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { TextField, type TextFieldProps } from '../../components/TextField';
-import { countCharacters, NOTE_MAX_LENGTH, validateNote } from '../../domain/notes';
+import { countCharacters, NOTE_MAX_LENGTH } from '../../domain/notes';
 import { colors, spacing } from '../../theme';
+import type { EntryNote } from './useEntryNote';
 
-export interface NoteFieldProps extends Omit<TextFieldProps, 'label'> {
-  value: string;
+export interface NoteFieldProps extends Pick<TextFieldProps, 'autoFocus' | 'onSubmitEditing'> {
+  note: EntryNote;
 }
 
 /** Accepts text over the limit, so that pasted text is never cut. The sheet blocks the save. */
-export function NoteField({ value, ...fieldProps }: NoteFieldProps): ReactElement {
+export function NoteField({ note, ...fieldProps }: NoteFieldProps): ReactElement {
   return (
     <View style={styles.field}>
       <TextField
         label="Note"
         placeholder="Note (optional)"
-        value={value}
+        value={note.text}
+        onChangeText={note.setText}
         multiline
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
         style={styles.input}
         {...fieldProps}
       />
-      {value !== '' && (
+      {note.text !== '' && (
         <AppText
           variant="footnote"
-          color={validateNote(value) === null ? colors.textTertiary : colors.textError}
+          color={note.error === null ? colors.textTertiary : colors.textError}
           align="right"
         >
-          {countCharacters(value.trim())} / {NOTE_MAX_LENGTH}
+          {countCharacters(note.text.trim())} / {NOTE_MAX_LENGTH}
         </AppText>
       )}
     </View>

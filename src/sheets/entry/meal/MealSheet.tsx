@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { buildChoices } from '../../../components/choices';
 import { MEAL_SLOT_LABELS } from '../../../domain/labels';
-import { normalizeNote, validateNote } from '../../../domain/notes';
 import { createMetadata, type Meal } from '../../../domain/records';
 import { MEAL_SLOTS } from '../../../domain/schemas';
 import { useServices } from '../../../hooks/contexts';
@@ -11,6 +10,7 @@ import { useWriteChanges } from '../../../hooks/useWriteChanges';
 import { EntryActions } from '../EntryActions';
 import { EntrySheetLayout } from '../EntrySheetLayout';
 import { NoteField } from '../NoteField';
+import { useEntryNote } from '../useEntryNote';
 import { useEntryTimestamp } from '../useEntryTimestamp';
 import { PlanButtons } from './PlanButtons';
 
@@ -24,23 +24,21 @@ export interface MealSheetProps {
 export function MealSheet({ stored }: MealSheetProps): ReactElement {
   const { clock } = useServices();
   const writeChanges = useWriteChanges();
-  const storedNote = stored?.note ?? '';
-  const entryTime = useEntryTimestamp(stored?.timestamp);
+  const entryTimestamp = useEntryTimestamp(stored?.timestamp);
   const [slot, setSlot] = useState(stored?.slot ?? null);
-  const [note, setNote] = useState(storedNote);
-  const { submit, hasFailed } = useSheetSubmit(note !== storedNote);
-  const noteError = validateNote(note);
+  const note = useEntryNote(stored?.note);
+  const { submit, hasFailed } = useSheetSubmit(note.hasChanges);
 
   function save(onPlan: boolean): void {
-    if (entryTime.error !== null || noteError !== null) {
+    if (entryTimestamp.error !== null || note.error !== null) {
       return;
     }
     const meal: Meal = {
       ...createMetadata(clock.getNow(), stored),
-      timestamp: entryTime.getTimestamp(),
+      timestamp: entryTimestamp.getTimestamp(),
       onPlan,
       slot,
-      note: normalizeNote(note),
+      note: note.value,
     };
     submit(() => writeChanges({ put: { meals: [meal] } }));
   }
@@ -49,8 +47,8 @@ export function MealSheet({ stored }: MealSheetProps): ReactElement {
   return (
     <EntrySheetLayout
       title="Meal"
-      entryDate={entryTime}
-      error={noteError}
+      entryDate={entryTimestamp}
+      error={note.error}
       hasSaveFailed={hasFailed}
       actions={
         stored ? (
@@ -71,7 +69,7 @@ export function MealSheet({ stored }: MealSheetProps): ReactElement {
         onChange={pressed => setSlot(pressed === slot ? null : pressed)}
         isJustified
       />
-      <NoteField value={note} onChangeText={setNote} />
+      <NoteField note={note} />
       {stored && planButtons}
     </EntrySheetLayout>
   );

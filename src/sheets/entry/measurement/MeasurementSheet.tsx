@@ -5,7 +5,6 @@ import type {
   MeasurementAnswers,
   MeasurementQuestion,
 } from '../../../domain/entry/measurementSave';
-import { normalizeNote, validateNote } from '../../../domain/notes';
 import type { Measurement } from '../../../domain/records';
 import { useSheetSubmit } from '../../../hooks/useSheetSubmit';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
@@ -13,6 +12,7 @@ import { EntryActions } from '../EntryActions';
 import { EntrySheetLayout } from '../EntrySheetLayout';
 import { NoteField } from '../NoteField';
 import { useEntryDate } from '../useEntryDate';
+import { useEntryNote } from '../useEntryNote';
 import { Keypad } from './Keypad';
 import { MeasureFieldRow } from './MeasureFieldRow';
 import { MeasurementPrompt } from './MeasurementPrompt';
@@ -27,26 +27,24 @@ export interface MeasurementSheetProps {
 }
 
 export function MeasurementSheet({ stored }: MeasurementSheetProps): ReactElement {
-  const storedNote = stored?.note ?? '';
   const entryDate = useEntryDate(stored?.date);
   const fields = useMeasureFields(stored);
-  const [note, setNote] = useState(storedNote);
+  const note = useEntryNote(stored?.note);
   const [isEditingNote, setIsEditingNote] = useState(false);
   const [question, setQuestion] = useState<MeasurementQuestion | null>(null);
   const lastReadings = useLastReadings(entryDate.date, stored?.id);
   const saveMeasurement = useSaveMeasurement(stored);
-  const { submit, hasFailed } = useSheetSubmit(fields.hasChanges || note !== storedNote);
+  const { submit, hasFailed } = useSheetSubmit(fields.hasChanges || note.hasChanges);
 
-  const noteError = validateNote(note);
   const [fieldError] = fields.errors;
 
   function save(answers: MeasurementAnswers): void {
     const values = fields.validateValues();
-    if (values === null || entryDate.error !== null || noteError !== null) {
+    if (values === null || entryDate.error !== null || note.error !== null) {
       return;
     }
     submit(async () => {
-      const recordFields = { date: entryDate.date, ...values, note: normalizeNote(note) };
+      const recordFields = { date: entryDate.date, ...values, note: note.value };
       const nextQuestion = await saveMeasurement(recordFields, answers);
       if (nextQuestion === null) {
         return 'done';
@@ -60,7 +58,7 @@ export function MeasurementSheet({ stored }: MeasurementSheetProps): ReactElemen
     <EntrySheetLayout
       title="Measurement"
       entryDate={entryDate}
-      error={noteError}
+      error={note.error}
       hasSaveFailed={hasFailed}
       prompt={
         question && (
@@ -92,12 +90,7 @@ export function MeasurementSheet({ stored }: MeasurementSheetProps): ReactElemen
       {isEditingNote ? (
         <>
           {fieldError && <ErrorText message={fieldError.message} />}
-          <NoteField
-            value={note}
-            onChangeText={setNote}
-            autoFocus
-            onSubmitEditing={() => setIsEditingNote(false)}
-          />
+          <NoteField note={note} autoFocus onSubmitEditing={() => setIsEditingNote(false)} />
         </>
       ) : (
         <>
@@ -105,7 +98,7 @@ export function MeasurementSheet({ stored }: MeasurementSheetProps): ReactElemen
             {fieldError ? (
               <ErrorText message={fieldError.message} />
             ) : (
-              <NoteButton note={note} onPress={() => setIsEditingNote(true)} />
+              <NoteButton note={note.text} onPress={() => setIsEditingNote(true)} />
             )}
           </View>
           <Keypad onEdit={edit => fields.editText(fields.activeMeasure, edit)} />

@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react';
-import { MOOD_LABELS, STRESS_LABELS } from '../../../domain/labels';
-import { normalizeNote, validateNote } from '../../../domain/notes';
-import { createMetadata, type Mood } from '../../../domain/records';
-import { useRepo, useServices, useToday } from '../../../hooks/contexts';
+import { planMoodSave } from '../../../domain/entry/moodSave';
+import { STRESS_LABELS } from '../../../domain/labels';
+import type { Mood } from '../../../domain/records';
+import { useRepo, useServices } from '../../../hooks/contexts';
 import { useSheetSubmit } from '../../../hooks/useSheetSubmit';
 import { useWriteChanges } from '../../../hooks/useWriteChanges';
-import { formatRelativeDate } from '../../../utils/formatDate';
-import { Prompt } from '../../Prompt';
 import { EntryActions } from '../EntryActions';
 import { EntrySheetLayout } from '../EntrySheetLayout';
 import { NoteField } from '../NoteField';
 import { RatingField } from '../RatingField';
 import { useEntryDate } from '../useEntryDate';
+import { useEntryNote } from '../useEntryNote';
 import { MoodFaces } from './MoodFaces';
+import { MoodPrompt } from './MoodPrompt';
 
 export interface MoodSheetProps {
   /** The mood to edit. Omit it to log a new one. */
@@ -21,37 +21,36 @@ export interface MoodSheetProps {
 
 export function MoodSheet({ stored }: MoodSheetProps): ReactElement {
   const repo = useRepo();
-  const today = useToday();
   const { clock } = useServices();
   const writeChanges = useWriteChanges();
-  const storedNote = stored?.note ?? '';
   const entryDate = useEntryDate(stored?.date);
   const [score, setScore] = useState(stored?.score ?? null);
   const [stress, setStress] = useState(stored?.stress ?? null);
-  const [note, setNote] = useState(storedNote);
+  const note = useEntryNote(stored?.note);
   const [hasPressedSave, setHasPressedSave] = useState(false);
   const [moodToReplace, setMoodToReplace] = useState<Mood | null>(null);
-  const { submit, hasFailed } = useSheetSubmit(note !== storedNote);
-  const noteError = validateNote(note);
+  const { submit, hasFailed } = useSheetSubmit(note.hasChanges);
 
   function save(isReplacementConfirmed: boolean): void {
     setHasPressedSave(true);
-    if (score === null || entryDate.error !== null || noteError !== null) {
+    if (score === null || entryDate.error !== null || note.error !== null) {
       return;
     }
     submit(async () => {
       const { date } = entryDate;
-      const sameDayMoods = await repo.listRecords('moods', { from: date, to: date });
-      const otherMood = sameDayMoods.find(mood => mood.id !== stored?.id);
-      if (otherMood !== undefined && !isReplacementConfirmed) {
-        setMoodToReplace(otherMood);
+      const [sameDayMood] = await repo.listRecords('moods', { from: date, to: date });
+      const plan = planMoodSave({
+        fields: { date, score, stress, note: note.value },
+        stored,
+        sameDayMood,
+        isReplacementConfirmed,
+        now: clock.getNow(),
+      });
+      if ('moodToReplace' in plan) {
+        setMoodToReplace(plan.moodToReplace);
         return 'pending';
       }
-      const metadata = createMetadata(clock.getNow(), stored ?? otherMood);
-      await writeChanges({
-        remove: { moods: sameDayMoods.map(mood => mood.id) },
-        put: { moods: [{ ...metadata, date, score, stress, note: normalizeNote(note) }] },
-      });
+      await writeChanges(plan.changes);
       return 'done';
     });
   }
@@ -60,17 +59,14 @@ export function MoodSheet({ stored }: MoodSheetProps): ReactElement {
     <EntrySheetLayout
       title="Mood"
       entryDate={entryDate}
-      error={hasPressedSave && score === null ? 'Choose a mood.' : noteError}
+      error={hasPressedSave && score === null ? 'Choose a mood.' : note.error}
       hasSaveFailed={hasFailed}
       prompt={
         moodToReplace && (
-          <Prompt
-            title={`${formatRelativeDate(moodToReplace.date, today, 'dayMonth')} already has a mood`}
-            message={`A day holds one mood. Replace “${MOOD_LABELS[moodToReplace.score]}”${moodToReplace.note ? ' and its note' : ''}?`}
-            actions={[
-              { label: 'Replace', onPress: () => save(true) },
-              { label: 'Cancel', variant: 'secondary', onPress: () => setMoodToReplace(null) },
-            ]}
+          <MoodPrompt
+            moodToReplace={moodToReplace}
+            onReplace={() => save(true)}
+            onCancel={() => setMoodToReplace(null)}
           />
         )
       }
@@ -89,7 +85,7 @@ export function MoodSheet({ stored }: MoodSheetProps): ReactElement {
         value={stress}
         onChange={pressed => setStress(pressed === stress ? null : pressed)}
       />
-      <NoteField value={note} onChangeText={setNote} />
+      <NoteField note={note} />
     </EntrySheetLayout>
   );
 }

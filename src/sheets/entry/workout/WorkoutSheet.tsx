@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { ChipGroup } from '../../../components/ChipGroup';
 import {
-  DURATION_RANGE_MESSAGE,
   getWorkoutDefaults,
   parseDuration,
+  validateDuration,
   type WorkoutSettings,
 } from '../../../domain/entry/workoutDraft';
 import { EFFORT_LABELS, WORKOUT_TYPE_LABELS } from '../../../domain/labels';
-import { normalizeNote, validateNote } from '../../../domain/notes';
 import { createMetadata, type Workout } from '../../../domain/records';
 import { WORKOUT_TYPES } from '../../../domain/schemas';
 import { useServices } from '../../../hooks/contexts';
@@ -17,6 +16,7 @@ import { EntryActions } from '../EntryActions';
 import { EntrySheetLayout } from '../EntrySheetLayout';
 import { NoteField } from '../NoteField';
 import { RatingField } from '../RatingField';
+import { useEntryNote } from '../useEntryNote';
 import { useEntryTimestamp } from '../useEntryTimestamp';
 import { DurationStepper } from './DurationStepper';
 
@@ -32,31 +32,26 @@ export function WorkoutSheet({ stored, lastUsed = null }: WorkoutSheetProps): Re
   const writeChanges = useWriteChanges();
   const initial = stored ?? getWorkoutDefaults(lastUsed);
   const initialDurationText = String(initial.durationMin ?? '');
-  const storedNote = stored?.note ?? '';
-  const entryTime = useEntryTimestamp(stored?.timestamp);
+  const entryTimestamp = useEntryTimestamp(stored?.timestamp);
   const [type, setType] = useState(initial.type);
   const [durationText, setDurationText] = useState(initialDurationText);
   const [effort, setEffort] = useState(initial.effort);
-  const [note, setNote] = useState(storedNote);
+  const note = useEntryNote(stored?.note);
   const { submit, hasFailed } = useSheetSubmit(
-    note !== storedNote || durationText !== initialDurationText,
+    note.hasChanges || durationText !== initialDurationText,
   );
-
-  const durationMin = parseDuration(durationText);
-  // An imported workout may have no duration, and can be saved again without one.
-  const isDurationValid = durationMin !== null || durationText === initialDurationText;
-  const error = isDurationValid ? validateNote(note) : DURATION_RANGE_MESSAGE;
+  const error = validateDuration(durationText, initialDurationText) ?? note.error;
 
   function save(): void {
-    if (entryTime.error !== null || error !== null) {
+    if (entryTimestamp.error !== null || error !== null) {
       return;
     }
-    const settings = { type, durationMin, effort };
+    const settings = { type, durationMin: parseDuration(durationText), effort };
     const workout: Workout = {
       ...createMetadata(clock.getNow(), stored),
       ...settings,
-      timestamp: entryTime.getTimestamp(),
-      note: normalizeNote(note),
+      timestamp: entryTimestamp.getTimestamp(),
+      note: note.value,
     };
     submit(async () => {
       await writeChanges({ put: { workouts: [workout] } });
@@ -74,7 +69,7 @@ export function WorkoutSheet({ stored, lastUsed = null }: WorkoutSheetProps): Re
   return (
     <EntrySheetLayout
       title="Workout"
-      entryDate={entryTime}
+      entryDate={entryTimestamp}
       error={error}
       hasSaveFailed={hasFailed}
       actions={
@@ -93,7 +88,7 @@ export function WorkoutSheet({ stored, lastUsed = null }: WorkoutSheetProps): Re
         value={effort}
         onChange={setEffort}
       />
-      <NoteField value={note} onChangeText={setNote} />
+      <NoteField note={note} />
     </EntrySheetLayout>
   );
 }
