@@ -1,7 +1,7 @@
 /** Runs the CSV import without its screens. */
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Mapping } from '../src/domain/csv/mapping';
+import type { CsvCollection, Mapping } from '../src/domain/csv/mapping';
 import { planImport } from '../src/domain/csv/planImport';
 import { proposeMapping } from '../src/domain/csv/proposeMapping';
 import { isOpen } from '../src/domain/csv/questions';
@@ -20,6 +20,7 @@ interface ImportOptions {
   answers?: string[];
   /** Answers each question beyond `answers` with its first answer. */
   answersRemaining?: boolean;
+  collection?: CsvCollection;
   /** Corrects the proposed mapping. */
   mapping?: Partial<Mapping>;
   stored?: Partial<RecordSet>;
@@ -31,7 +32,7 @@ export async function importCsv(text: string, options: ImportOptions = {}) {
   const stored = { ...createEmptyRecordSet(), ...options.stored };
   const context = { table, now: new Date(), today: TODAY, displayUnits: DEFAULT_SETTINGS };
   const questionTitles: string[] = [];
-  let mapping = { ...proposeMapping(table), ...options.mapping };
+  let mapping = { ...proposeMapping(table, options.collection), ...options.mapping };
 
   while (true) {
     const { questions, preview } = await planImport({ ...context, mapping }, stored);

@@ -56,6 +56,16 @@ describe('the preview', () => {
     expect(screen.getByText(/between 55.2 and 771.6 lb/)).toBeOnTheScreen();
   });
 
+  test('says when the rest of a row is imported', async () => {
+    await renderWithCsv('Date,Weight (kg),Body fat\n2026-03-04,82,95');
+
+    await pressButton("1 row can't be read in full · View");
+
+    expect(
+      screen.getByText(/^“95” is out of .* The rest of the row is imported/),
+    ).toBeOnTheScreen();
+  });
+
   test('lists many unreadable rows a page at a time', async () => {
     await renderWithCsv(`Date,Weight (kg)\n${'2026-03-04,8\n'.repeat(60)}`);
     await pressButton("60 rows can't be read · View");

@@ -11,6 +11,8 @@ const COLUMN_NAMES = {
     tarih, дата, 日付, 日期, 날짜`,
   time: `time, timestamp, time of measurement, measurement time, zeit, messzeit, zeitpunkt, heure,
     hora, ora, tijd, tid, czas, время, 日時, 时间`,
+  year: 'year, jahr, année, año',
+  month: 'month, monat, mois, mes',
   endTime: 'end time, end date, end, finish time, workout end, ende, fin',
   duration: 'duration, workout duration, dauer, durée, duración, durata, duração, duur',
 
@@ -30,6 +32,7 @@ const COLUMN_NAMES = {
     massa grassa, massa gorda, vetmassa, 体脂肪量`,
   fatTrend: 'body fat trend',
   carbohydrates: 'carbs, carb, carbohydrates, kohlenhydrate, glucides, carbohidratos, carboidrati',
+  protein: 'protein, proteins, eiweiß, eiweiss, protéines, proteínas, proteine',
 
   exercise: `exercise, exercise name, exercise title, lift, movement, übung, name der übung,
     exercice, nom de l'exercice, ejercicio, nombre del ejercicio, esercizio, exercício, oefening`,
@@ -57,6 +60,7 @@ export interface HeaderMeaning {
 }
 
 const APPLE_HEALTH_PREFIX_PATTERN = /^HKQuantityTypeIdentifier/i;
+const INCH_SIGN_PATTERN = /\(["”″]\)/;
 /** A file saved as Windows-1252 decodes each accented letter to U+FFFD, so both are ignored. */
 const ACCENTED_LETTER_PATTERN = /[\u00C0-\u024F\uFFFD]/g;
 /** A percent sign, or a run of digits and Latin, Cyrillic or CJK letters. */
@@ -65,6 +69,7 @@ const WORD_PATTERN = /%|[a-z\d\u0400-\u04FF\u3040-\uD7A3]+/g;
 function splitWords(text: string): string[] {
   const spacedText = text
     .replace(APPLE_HEALTH_PREFIX_PATTERN, '')
+    .replace(INCH_SIGN_PATTERN, ' in')
     .replace(/([a-z])([A-Z])/g, '$1 $2');
   return spacedText.toLowerCase().replace(ACCENTED_LETTER_PATTERN, '').match(WORD_PATTERN) ?? [];
 }

@@ -3,28 +3,37 @@ import * as v from 'valibot';
 import { describeMeasureLimits, getMeasureUnit, MEASURES, type Measure } from '../measures';
 import type { Measurement, RecordFields } from '../records';
 import { measureSchemas } from '../schemas';
-import { getMappedColumn } from './mapping';
+import { convertRows, RowError, type Conversion, type TryRead } from './convertRows';
+import { isSetLog } from './mapping';
+import { joinNotes, readNote } from './noteCells';
 import { parseQuantity } from './quantities';
-import {
-  convertRows,
-  joinNotes,
-  readCell,
-  readDate,
-  readNote,
-  readQuantity,
-  RowError,
-  type Conversion,
-  type ImportContext,
-} from './readFields';
-import { quoteCell, type Row } from './table';
+import { readCell, readDate, readQuantity, type ImportContext } from './readFields';
+import { getCell, listDistinctCells, quoteCell, type Row } from './table';
 
-export type MeasurementFields = RecordFields<Measurement>;
+type MeasurementFields = RecordFields<Measurement>;
 
-/** Apple Health and spreadsheets write 15.2 % as 0.152. One small value alone is only a mistake. */
+const SPLIT_NUMBER_PATTERN = /^[1-9]\d*,\d\d?(?![\d.,:/-])/;
+
+/** Apple Health and spreadsheets write 15.2 % as 0.152. One small value among others is a mistake. */
 function hasFatFractions({ table, mapping }: ImportContext): boolean {
-  const samples = getMappedColumn(table, mapping, 'bodyFatPct')?.samples ?? [];
-  const amounts = samples.flatMap(sample => parseQuantity(sample)?.amount || []);
-  return amounts.length > 0 && amounts.every(amount => amount < 1);
+  const cells = listDistinctCells(table.rows, mapping.columnIndexes.bodyFatPct);
+  const amounts = cells.flatMap(cell => parseQuantity(cell)?.amount || []);
+  return amounts.filter(amount => amount < 1).length * 2 > amounts.length;
+}
+
+/** An unquoted `82,4` in a comma-separated file fills two cells and shifts the cells after it. */
+function checkSplitNumbers(row: Row, { table, mapping }: ImportContext): void {
+  if (row.cells.length <= table.columns.length) {
+    return;
+  }
+  for (const index of MEASURES.flatMap(measure => mapping.columnIndexes[measure] ?? [])) {
+    const cell = getCell(row, index);
+    if (SPLIT_NUMBER_PATTERN.test(`${cell},${getCell(row, index + 1)}`)) {
+      throw new RowError(
+        `The row has too many columns. A comma may have split ${quoteCell(cell)}.`,
+      );
+    }
+  }
 }
 
 function checkLimits(
@@ -80,6 +89,13 @@ function mergeReadings(readings: readonly MeasurementFields[]): MeasurementField
   });
 }
 
+/** A training log repeats the day's body weight on each set. */
+function removeRepeats(measurements: readonly MeasurementFields[]): MeasurementFields[] {
+  const getKey = (fields: MeasurementFields): string =>
+    [fields.date, ...MEASURES.map(measure => fields[measure])].join();
+  return groups(measurements, getKey).flatMap(([, repeats]) => repeats.slice(0, 1));
+}
+
 /** A row without any measure is skipped, and so is a row of another person. */
 export async function convertMeasurements(
   context: ImportContext,
@@ -87,13 +103,15 @@ export async function convertMeasurements(
   const { table, mapping, onProgress } = context;
   const ratioScale = hasFatFractions(context) ? 100 : 1;
 
-  function convertRow(row: Row): MeasurementFields | null {
+  function convertRow(row: Row, tryRead: TryRead): MeasurementFields | null {
     if (mapping.person !== undefined && readCell(row, 'person', context) !== mapping.person) {
       return null;
     }
+    checkSplitNumbers(row, context);
+    // An invalid weight leaves out the whole row, which may be a child's or a pet's.
     const weightKg = readMeasure(row, 'weightKg', context);
-    const waistCm = readMeasure(row, 'waistCm', context);
-    const bodyFatPct = readBodyFat(row, weightKg, ratioScale, context);
+    const waistCm = tryRead(() => readMeasure(row, 'waistCm', context));
+    const bodyFatPct = tryRead(() => readBodyFat(row, weightKg, ratioScale, context));
     if (weightKg === null && waistCm === null && bodyFatPct === null) {
       return null;
     }
@@ -102,5 +120,6 @@ export async function convertMeasurements(
   }
 
   const { results, unreadableRows } = await convertRows(table.rows, convertRow, onProgress);
-  return { results: table.isPivoted ? mergeReadings(results) : results, unreadableRows };
+  const readings = isSetLog(table) ? removeRepeats(results) : results;
+  return { results: table.isPivoted ? mergeReadings(readings) : readings, unreadableRows };
 }

@@ -2,19 +2,12 @@ import { groups, mean } from 'd3-array';
 import * as v from 'valibot';
 import type { Mood, Rating, RecordFields } from '../records';
 import { RATINGS, ratingSchema } from '../schemas';
-import {
-  convertRows,
-  joinNotes,
-  readCell,
-  readDate,
-  readNote,
-  RowError,
-  type Conversion,
-  type ImportContext,
-} from './readFields';
+import { convertRows, RowError, type Conversion } from './convertRows';
+import { joinNotes, readNote } from './noteCells';
+import { readCell, readDate, type ImportContext } from './readFields';
 import { listDistinctCells, quoteCell, type Row, type Table } from './table';
 
-export type MoodFields = RecordFields<Mood>;
+type MoodFields = RecordFields<Mood>;
 
 const DAYLIO_SCORES: [string, Rating][] = [
   ['awful', 1],

@@ -3,21 +3,13 @@ import * as v from 'valibot';
 import { createLocalTimestamp, toLocalInstant } from '../../utils/timestamps';
 import type { RecordFields, Workout } from '../records';
 import { DURATION_LIMITS_MIN, durationSchema } from '../schemas';
+import { convertRows, RowError, type Conversion, type TryRead } from './convertRows';
 import type { WallClock } from './dateCells';
-import {
-  convertRows,
-  readCell,
-  readDate,
-  readNote,
-  readQuantity,
-  readWallClock,
-  RowError,
-  type Conversion,
-  type ImportContext,
-} from './readFields';
-import { listDistinctCells, type Row } from './table';
+import { readNote } from './noteCells';
+import { readCell, readDate, readQuantity, readWallClock, type ImportContext } from './readFields';
+import { listDistinctCells, replaceCell, type Row } from './table';
 
-export type WorkoutFields = RecordFields<Workout>;
+type WorkoutFields = RecordFields<Workout>;
 
 const DEFAULT_TIME = '12:00';
 const MS_PER_MINUTE = 60_000;
@@ -31,10 +23,7 @@ function collapseSets(context: ImportContext): Row[] {
   return groups(context.table.rows, row => readCell(row, 'date', context)).flatMap(([, sets]) => {
     const durations = listDistinctCells(sets, durationIndex).filter(Boolean);
     const duration = durations.length === 1 ? durations.join() : '';
-    return sets.slice(0, 1).map(({ line, cells }) => ({
-      line,
-      cells: cells.map((cell, index) => (index === durationIndex ? duration : cell)),
-    }));
+    return sets.slice(0, 1).map(row => replaceCell(row, durationIndex, duration));
   });
 }
 
@@ -65,9 +54,10 @@ function readDurationMin(row: Row, start: WallClock, context: ImportContext): nu
 export function convertWorkouts(context: ImportContext): Promise<Conversion<WorkoutFields>> {
   const untimedDates = new Set<string>();
 
-  function convertRow(row: Row): WorkoutFields | null {
+  function convertRow(row: Row, tryRead: TryRead): WorkoutFields | null {
     const start = readDate(row, context);
-    const durationMin = readDurationMin(row, start, context);
+    // A timer that was left running gives a workout of unknown duration.
+    const durationMin = tryRead(() => readDurationMin(row, start, context));
     // Some logs stamp each set with its own time. Without durations, a day is one workout.
     if (durationMin === null) {
       if (untimedDates.has(start.date)) {

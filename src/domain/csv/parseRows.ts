@@ -14,8 +14,12 @@ const SAMPLE_MAX_LENGTH = 8192;
 const BATCH_LINE_COUNT = 200;
 const BLANK_ROW_PATTERN = /^[\s–—-]*$/;
 
-/** A date counts double, because a wrong delimiter can cut one into a number. */
 function scoreCell(cell: string): number {
+  // A wrong delimiter leaves quotes inside cells.
+  if (cell.includes('"')) {
+    return 0;
+  }
+  // A date counts double, because a wrong delimiter can cut one into a number.
   if (isDateCell(cell)) {
     return 2;
   }

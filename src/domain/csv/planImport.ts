@@ -13,13 +13,15 @@ import {
 } from '../records';
 import { convertMeasurements } from './convertMeasurements';
 import { convertMoods } from './convertMoods';
+import type { Conversion, UnreadableRow } from './convertRows';
 import { convertWorkouts } from './convertWorkouts';
 import { inferDateOrder } from './dateOrder';
 import { matchMeasurements, matchMoods, matchWorkouts } from './duplicates';
 import { describeMissingColumn, type CsvCollection, type Mapping } from './mapping';
+import { shortenNote } from './noteCells';
 import { isOpen, listQuestions, type Question } from './questions';
-import { shortenNote, type Conversion, type ImportContext } from './readFields';
-import { listDistinctCells, type UnreadableRow } from './table';
+import type { ImportContext } from './readFields';
+import { listDistinctCells } from './table';
 
 export interface ImportPreview {
   /** Every readable record of the file. */
@@ -63,6 +65,7 @@ async function buildPreview<Fields extends RecordFields<RecordOf<CsvCollection>>
   const skippedTables = table.skippedHeaders.map(({ line }) => ({
     line,
     reason: SKIPPED_TABLE_REASON,
+    isPartial: false,
   }));
   return {
     fileRecords,

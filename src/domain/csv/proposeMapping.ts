@@ -35,17 +35,28 @@ function holdsDates({ samples }: Column): boolean {
   return samples.filter(isDateCell).length * 2 > samples.length;
 }
 
-/** Beside exercises "Weight" may be a load, and beside carbohydrates "Fat" is food. */
-function isMisleading(table: Table, { role, unit }: Column): boolean {
-  if (role === 'weight') {
-    return table.columns.some(
-      other =>
-        other.role === 'exercise' ||
-        other.role === 'repetitions' ||
-        TRAINING_HEADER_PATTERN.test(other.header),
-    );
+function isTrainingColumn({ role, header }: Column): boolean {
+  return role === 'exercise' || role === 'repetitions' || TRAINING_HEADER_PATTERN.test(header);
+}
+
+/** A scale reports protein too, but as a percentage. */
+function isNutritionColumn({ role, unit }: Column): boolean {
+  return role === 'carbohydrates' || (role === 'protein' && unit !== '%');
+}
+
+/** Returns true when the other columns show that a name may not mean a measure of the body. */
+function isMisleading({ columns }: Table, { role, unit, header }: Column): boolean {
+  switch (role) {
+    case 'weight':
+      return columns.some(isTrainingColumn);
+    case 'fat':
+      return unit === 'g' || columns.some(isNutritionColumn);
+    case 'waist':
+      // "Taille" is the waist in German, but the height in French.
+      return /^taille/i.test(header) && columns.some(other => /poids/i.test(other.header));
+    default:
+      return false;
   }
-  return role === 'fat' && (unit === 'g' || hasRole(table, 'carbohydrates'));
 }
 
 /** Returns the columns with one of `roles`, best first: a column with values beats an empty one. */
@@ -76,7 +87,7 @@ function findColumn(table: Table, collection: CsvCollection, field: Field): Colu
       // A training log's notes are about one set, so the workout's name is its note.
       return collection === 'workouts' ? listCandidates(table, ['workoutName'])[0] : candidates[0];
     default:
-      // Beside a column in stones, a column in pounds is either the whole weight or out of range.
+      // Beside a column in stones, a column in another unit holds the weight more precisely.
       return candidates.find(column => column.unit !== 'st') ?? candidates[0];
   }
 }

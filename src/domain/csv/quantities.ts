@@ -17,12 +17,20 @@ interface UnitDefinition {
 const KG_PER_LB = convertToMetric(1, 'lb');
 
 export const UNITS: Record<UnitName, UnitDefinition> = {
-  kg: { dimension: 'mass', factor: 1, spellings: 'kg kgs kilo kilos kilogram kilograms кг 公斤' },
+  kg: {
+    dimension: 'mass',
+    factor: 1,
+    spellings: 'kg kgs kilo kilos kilogram kilograms kilogramm кг 公斤',
+  },
   lb: { dimension: 'mass', factor: KG_PER_LB, spellings: 'lb lbs pound pounds libras' },
   st: { dimension: 'mass', factor: 14 * KG_PER_LB, spellings: 'st stone stones', subunit: 'lb' },
   g: { dimension: 'mass', factor: 0.001, spellings: 'g gram grams' },
-  cm: { dimension: 'length', factor: 1, spellings: 'cm centimeters centimetres см' },
-  in: { dimension: 'length', factor: convertToMetric(1, 'in'), spellings: 'in inch inches " ” ″' },
+  cm: { dimension: 'length', factor: 1, spellings: 'cm centimeters centimetres zentimeter см' },
+  in: {
+    dimension: 'length',
+    factor: convertToMetric(1, 'in'),
+    spellings: 'in inch inches zoll " ” ″',
+  },
   '%': { dimension: 'ratio', factor: 1, spellings: '% pct percent percentage prozent' },
   h: { dimension: 'time', factor: 60, spellings: 'h hr hrs hour hours std', subunit: 'min' },
   min: { dimension: 'time', factor: 1, spellings: 'm min mins minute minutes', subunit: 's' },

@@ -5,6 +5,8 @@ import { parseRows } from './parseRows';
 import {
   applyUnitComment,
   fillDateLines,
+  joinDateColumns,
+  joinStoneColumns,
   MAX_COLUMN_COUNT,
   mergeUnitRow,
   pivotMeasureRows,
@@ -47,6 +49,8 @@ export async function readTable(text: string, onProgress?: ProgressListener): Pr
   grid = applyUnitComment(grid, commentRows);
   grid = mergeUnitRow(grid);
   grid = fillDateLines(grid);
+  grid = joinDateColumns(grid);
+  grid = joinStoneColumns(grid);
   grid = pivotMeasureRows(grid);
 
   const columns = grid.headers.map((name, index) => describeColumn(name, index, grid.rows));

@@ -1,8 +1,10 @@
 /** Each function rewrites one special structure as a plain table, and returns any other unchanged. */
+import { median } from 'd3-array';
 import { parseHeader, type ColumnRole } from './columnNames';
 import { isDateCell } from './dateCells';
+import { parseQuantity } from './quantities';
 import { isTextRow } from './sections';
-import { countFilledCells, getCell, listDistinctCells, type Row } from './table';
+import { countFilledCells, getCell, listDistinctCells, replaceCell, type Row } from './table';
 
 export interface Grid {
   headers: string[];
@@ -12,6 +14,8 @@ export interface Grid {
 
 /** Bounds the work and the column picker for a file that is not really a table. */
 export const MAX_COLUMN_COUNT = 200;
+
+const POUNDS_PER_STONE = 14;
 
 const UNIT_COMMENT_PATTERN = /^\W*units?\W+([a-z]+)/i;
 const TIME_OF_DAY_PATTERN = /^\d\d?[:.]\d\d(:\d\d)?\D*$/;
@@ -61,11 +65,53 @@ export function fillDateLines(grid: Grid): Grid {
   let date = '';
   const rows = grid.rows.flatMap(row => {
     if (hasTimeOnly(row)) {
-      const cells = row.cells.map((cell, index) => (index === dateIndex ? date : cell));
-      return { line: row.line, cells };
+      return replaceCell(row, dateIndex, date);
     }
     date = getCell(row, dateIndex);
     return countFilledCells(row) > 1 ? row : [];
+  });
+  return { ...grid, rows };
+}
+
+/** Early Daylio exports, and some spreadsheets, write the year or the month in a column of its own. */
+export function joinDateColumns(grid: Grid): Grid {
+  const yearIndex = findColumnIndex(grid, 'year');
+  const monthIndex = findColumnIndex(grid, 'month');
+  const dayIndex = findColumnIndex(grid, 'date');
+  if (yearIndex === undefined || dayIndex === undefined) {
+    return grid;
+  }
+  const rows = grid.rows.map(row => {
+    const day = getCell(row, dayIndex);
+    // A cell such as `4/3` is left unreadable, because it does not say which number is the month.
+    const hasOneNumber = /^\D*\d\d?\D*$/.test(day);
+    const date = `${getCell(row, yearIndex)} ${getCell(row, monthIndex)} ${day}`;
+    return hasOneNumber ? replaceCell(row, dayIndex, date) : row;
+  });
+  return { ...grid, rows };
+}
+
+/** A British spreadsheet can write whole stones in one column and the remaining pounds in the next. */
+export function joinStoneColumns(grid: Grid): Grid {
+  const meanings = grid.headers.map(parseHeader);
+  const stoneIndex = meanings.findIndex(
+    ({ unit }, index) => unit === 'st' && meanings[index + 1]?.unit === 'lb',
+  );
+  if (stoneIndex === -1) {
+    return grid;
+  }
+  const poundIndex = stoneIndex + 1;
+  const pounds = listDistinctCells(grid.rows, poundIndex).flatMap(
+    cell => parseQuantity(cell)?.amount ?? [],
+  );
+  const holdsRemainders = (median(pounds) ?? Infinity) < POUNDS_PER_STONE;
+  if (!holdsRemainders) {
+    return grid;
+  }
+  const rows = grid.rows.map(row => {
+    const stones = getCell(row, stoneIndex);
+    const weight = stones && `${stones} st ${getCell(row, poundIndex)}`;
+    return replaceCell(replaceCell(row, stoneIndex, weight), poundIndex, '');
   });
   return { ...grid, rows };
 }

@@ -54,7 +54,7 @@ export function findHeader(rows: readonly Row[]): Row | undefined {
     .pop();
 }
 
-export interface Section {
+interface Section {
   rows: Row[];
   skippedHeaders: Row[];
 }

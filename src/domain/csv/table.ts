@@ -7,11 +7,6 @@ export interface Row {
   cells: string[];
 }
 
-export interface UnreadableRow {
-  line: number;
-  reason: string;
-}
-
 export interface Column {
   index: number;
   /** Empty when the file does not name the column. */
@@ -39,6 +34,10 @@ const PLACEHOLDER_PATTERN = /^([-–—?]+|#?n\/?a|nan|null)$/i;
 export function getCell(row: Row, index: number | undefined): string {
   const cell = index === undefined ? '' : (row.cells[index]?.trim() ?? '');
   return cell === '' || PLACEHOLDER_PATTERN.test(cell) ? '' : cell;
+}
+
+export function replaceCell(row: Row, index: number | undefined, text: string): Row {
+  return { ...row, cells: row.cells.map((cell, cellIndex) => (cellIndex === index ? text : cell)) };
 }
 
 /** Returns the distinct results of `getCell`, in file order. */

@@ -24,6 +24,8 @@ test.each([
   ['a unit comment', '#Units: kg\n#date;weight\n2026-03-13;82.4\n2026-03-14;82'],
   ['grams', 'timestamp,weight grams\n2026-03-13,82400\n2026-03-14,82000'],
   ['one column too many', 'Date,Weight (kg)\n2026-03-13,82.4,1\n2026-03-14,82,'],
+  ['year, month and day columns', 'Year,Month,Day,Weight (kg)\n2026,3,13,82.4\n2026,Mar,14,82'],
+  ['a padded title-case unit', `Date,Weight ( Kgs. )\n${ROWS}`],
   ['French names', `Date,"Poids (kg)","Gras (kg)"\n${ROWS}`],
   ['a name decoded from Windows-1252', `Datum,K\uFFFDrpergewicht (kg)\n${ROWS}`],
   ['another table first', `Foods\nDate,Calories\n2026-03-13,250\n\nBody\n${HEADER}\n${ROWS}`],
@@ -57,6 +59,37 @@ test('a second reading of a measure on one day starts a second measurement', asy
   );
 
   expect(measurements).toMatchObject([{ weightKg: 82 }, { weightKg: 83 }]);
+});
+
+test.each(['Weight (st),lbs', 'Weight (st),Weight (lb)', 'Stone,Pounds'])(
+  'stones and pounds in the columns %s are added',
+  async header => {
+    const { measurements } = await importCsv(`Date,${header}\n2026-03-13,12,7`, {
+      mapping: { isConfirmed: true },
+    });
+
+    expect(measurements).toMatchObject([{ weightKg: expect.closeTo(79.379, 3) }]);
+  },
+);
+
+test('a whole weight in pounds is not added to the stones beside it', async () => {
+  const { measurements } = await importCsv('Date,Weight (st),Weight (lb)\n2026-03-13,12.5,175');
+
+  expect(measurements).toMatchObject([{ weightKg: expect.closeTo(79.379, 3) }]);
+});
+
+test('an early Daylio export, with a year column and pipes in its activities, is read', async () => {
+  const rows = '2017,March 13,8:00 pm,good,"gym | work"\n'.repeat(10);
+
+  const { moods } = await importCsv(`year,date,time,mood,activities\n${rows}`);
+
+  expect(moods).toMatchObject([{ date: '2017-03-13', score: 4 }]);
+});
+
+test('a year column does not settle the order of a day and a month', async () => {
+  const { measurements } = await importCsv('Year,Date,Weight (kg)\n2026,4/3,82');
+
+  expect(measurements).toEqual([]);
 });
 
 test('an unreadable date line does not give its rows the date above it', async () => {

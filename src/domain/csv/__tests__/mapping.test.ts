@@ -22,7 +22,7 @@ describe('proposeMapping', () => {
     expect((await proposeForHeader(header)).columnIndexes.weightKg).toBeUndefined();
   });
 
-  test.each(['Visceral Fat', 'Body fat trend', 'Fat (g)', 'Protein,Carbs,Fat'])(
+  test.each(['Visceral Fat', 'Body fat trend', 'Fat (g)', 'Carbs,Fat', 'Protein,Fat'])(
     'finds no body fat in the columns %s',
     async header => {
       expect((await proposeForHeader(header)).columnIndexes.bodyFatPct).toBeUndefined();
@@ -35,6 +35,20 @@ describe('proposeMapping', () => {
       expect((await proposeForHeader(header)).isConfirmed).toBe(false);
     },
   );
+
+  test("finds the body fat beside a scale's protein percentage", async () => {
+    expect((await proposeForHeader('Fat %,Protein %')).columnIndexes.bodyFatPct).toBe(1);
+  });
+
+  test('does not take the French height for a waist', async () => {
+    const { columnIndexes } = await proposeForHeader('Poids (kg),Taille (cm)');
+
+    expect(columnIndexes.waistCm).toBeUndefined();
+  });
+
+  test('reads an inch sign in a header as the unit', async () => {
+    expect((await proposeForHeader('Waist (")')).units.waistCm).toBe('in');
+  });
 
   test('takes no unit from a header that names two', async () => {
     expect((await proposeForHeader('Weight (kg/lb)')).units.weightKg).toBeUndefined();

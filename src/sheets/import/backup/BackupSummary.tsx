@@ -4,19 +4,11 @@ import { AppText, type AppTextProps } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Figure } from '../../../components/Figure';
 import type { RestorePreview } from '../../../domain/backup/restore';
-import type { Collection } from '../../../domain/records';
+import { COLLECTION_LABELS } from '../../../domain/labels';
 import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '../../../theme';
-import { formatDate } from '../../../utils/formatDate';
+import { formatDate, formatDateRange } from '../../../utils/formatDate';
 import { formatInteger } from '../../../utils/formatNumber';
 import { toLocalDate } from '../../../utils/timestamps';
-
-const COLLECTION_LABELS: Record<Collection, string> = {
-  measurements: 'Measurements',
-  meals: 'Meals',
-  workouts: 'Workouts',
-  moods: 'Moods',
-  phases: 'Phases',
-};
 
 function Cell(props: AppTextProps): ReactElement {
   return (
@@ -46,7 +38,7 @@ export function BackupSummary({ preview }: BackupSummaryProps): ReactElement {
       />
       {dateRange && (
         <AppText variant="caption" color={colors.textSecondary}>
-          {formatDate(dateRange.from, 'dayMonthYear')} – {formatDate(dateRange.to, 'dayMonthYear')}
+          {formatDateRange(dateRange)}
         </AppText>
       )}
       <AppText variant="caption" color={colors.textTertiary}>

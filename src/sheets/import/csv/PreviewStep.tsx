@@ -27,7 +27,7 @@ import { SheetLayout } from '../../SheetLayout';
 import { ImportResultSheet } from './ImportResultSheet';
 import { MappingRow } from './MappingRow';
 import { PreviewSummary } from './PreviewSummary';
-import { UnreadableRowsStep } from './UnreadableRowsStep';
+import { describeUnreadableRows, UnreadableRowsStep } from './UnreadableRowsStep';
 
 export interface PreviewStepProps {
   title: string;
@@ -80,7 +80,7 @@ export function PreviewStep(props: PreviewStepProps): ReactElement {
         {unreadableRows.length > 0 && (
           <Touchable onPress={() => setIsListingRows(true)} style={styles.link}>
             <AppText variant="caption" color={colors.textWarning}>
-              {formatCount(unreadableRows.length, 'row')} can't be read · View
+              {describeUnreadableRows(unreadableRows)} · View
             </AppText>
           </Touchable>
         )}
