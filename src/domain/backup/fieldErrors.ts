@@ -3,7 +3,7 @@ import { RECORD_NOUNS } from '../labels';
 import { COLLECTIONS } from '../records';
 import { BackupError, formatExcerpt } from './BackupError';
 import { BACKUP_SCHEMA_VERSION } from './format';
-import { findLineNumber } from './json';
+import { findLineNumber } from './jsonLines';
 
 /** A value that breaks a rule of the backup format. */
 export interface FieldIssue {
@@ -15,9 +15,6 @@ export interface FieldIssue {
 }
 
 function describeValue(value: unknown): string {
-  if (value === undefined) {
-    return 'nothing';
-  }
   if (typeof value === 'string') {
     return formatExcerpt(value);
   }
@@ -42,7 +39,9 @@ function describeField(path: JSONPath): string {
 export function createFieldError(text: string, issue: FieldIssue): BackupError {
   const { path, expected, received } = issue;
   const location = `Line ${findLineNumber(text, path)}, ${describeField(path)}`;
-  const detail = `${location}: expected ${expected}, but found ${describeValue(received)}.`;
+  const finding =
+    received === undefined ? 'the field is missing' : `found ${describeValue(received)}`;
+  const detail = `${location}: expected ${expected}, but ${finding}.`;
 
   if (path[0] === 'app') {
     return new BackupError({

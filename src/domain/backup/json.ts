@@ -1,17 +1,19 @@
-/**
- * Parses untrusted JSON within fixed limits, and finds line numbers in it. jsonc-parser is about 40
- * times slower than `JSON.parse` on Hermes, so it runs only to locate an error.
- */
-import { visit, type JSONPath, type JSONVisitor } from 'jsonc-parser/lib/esm/main.js';
+/** Parses untrusted JSON within fixed limits. */
+import type { JSONVisitor } from 'jsonc-parser';
 import { BackupError, formatExcerpt } from './BackupError';
+import { visitJson } from './jsonLines';
 
-/** A backup has 3 levels. The rest leaves room for unknown keys. */
+// A backup has 3 levels and about 30 key names. The rest leaves room for unknown keys.
 const MAX_NESTING_DEPTH = 32;
+const MAX_KEY_NAME_COUNT = 100;
 
 // These bound a parser's memory and time. An export of the maximum file size stays under both.
 const MAX_OPENING_BRACKET_COUNT = 400_000;
 /** Commas, line ends and escapes together. */
 const MAX_TOKEN_COUNT = 2_500_000;
+
+/** Below this, parsing is quick whatever the keys are, so their names are not counted. */
+const LARGE_FILE_TOKEN_COUNT = 400_000;
 
 const TOO_COMPLEX = {
   title: "This isn't a Beltline backup",
@@ -31,6 +33,18 @@ function countOccurrences(text: string, characters: string[], limit: number): nu
   return count;
 }
 
+/** A parser allocates memory for each new key name, but shares the names that repeat. */
+function exceedsMaxKeyNames(text: string): boolean {
+  const keyPattern = /[{,]\s*"([^"\\]*(?:\\.[^"\\]*){0,300})"\s*:/g;
+  const names = new Set<string | undefined>();
+  let match = keyPattern.exec(text);
+  while (match !== null && names.size <= MAX_KEY_NAME_COUNT) {
+    names.add(match[1]);
+    match = keyPattern.exec(text);
+  }
+  return names.size > MAX_KEY_NAME_COUNT;
+}
+
 function isContainer(value: unknown): value is object {
   return typeof value === 'object' && value !== null;
 }
@@ -47,11 +61,6 @@ function exceedsMaxDepth(root: unknown, openingBracketCount: number): boolean {
     containers = containers.flatMap(container => Object.values(container)).filter(isContainer);
   }
   return containers.length > 0;
-}
-
-function visitJson(text: string, visitor: JSONVisitor): void {
-  // The scanner copies a run of blanks one character at a time, which takes memory for each.
-  visit(text.replace(/([ \t])[ \t]+/g, '$1'), visitor, { disallowComments: true });
 }
 
 /** Throws at the first syntax error or excess level, which also ends the visitor's recursion. */
@@ -84,7 +93,11 @@ function throwSyntaxError(text: string): never {
 export function parseJson(text: string): unknown {
   const openingBracketCount = countOccurrences(text, ['[', '{'], MAX_OPENING_BRACKET_COUNT);
   const tokenCount = countOccurrences(text, [',', '\n', '\\'], MAX_TOKEN_COUNT);
-  if (openingBracketCount > MAX_OPENING_BRACKET_COUNT || tokenCount > MAX_TOKEN_COUNT) {
+  const isTooComplex =
+    openingBracketCount > MAX_OPENING_BRACKET_COUNT ||
+    tokenCount > MAX_TOKEN_COUNT ||
+    (tokenCount > LARGE_FILE_TOKEN_COUNT && exceedsMaxKeyNames(text));
+  if (isTooComplex) {
     throw new BackupError(TOO_COMPLEX);
   }
   let value: unknown;
@@ -97,30 +110,4 @@ export function parseJson(text: string): unknown {
     throw new BackupError(TOO_COMPLEX);
   }
   return value;
-}
-
-/**
- * Returns the 1-based line of the value at `path`, or of its closest ancestor when it is missing.
- * `parseJson` must have accepted `text`.
- */
-export function findLineNumber(text: string, path: JSONPath): number {
-  let lineNumber = 1;
-  // Returning false skips the callbacks for the value's children.
-  const visitValue = (lineIndex: number, valuePath: JSONPath): boolean => {
-    const isOnPath = valuePath.every((segment, index) => segment === path[index]);
-    if (isOnPath) {
-      lineNumber = lineIndex + 1;
-    }
-    return isOnPath;
-  };
-  visitJson(text, {
-    onObjectBegin: (_offset, _length, line, _column, getPath) => visitValue(line, getPath()),
-    onArrayBegin: (_offset, _length, line, _column, getPath) => visitValue(line, getPath()),
-    onLiteralValue: (_value, _offset, _length, line, _column, getPath) =>
-      visitValue(line, getPath()),
-    // The library resumes the callbacks after a skipped value only when these two are set.
-    onObjectEnd: () => {},
-    onArrayEnd: () => {},
-  });
-  return lineNumber;
 }

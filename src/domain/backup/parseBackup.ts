@@ -43,7 +43,7 @@ const fileSchema = v.object({
 /** Only object schemas lack a message of their own. They report a missing key or a non-object. */
 const PARSE_CONFIG: v.Config<v.BaseIssue<unknown>> = {
   abortEarly: true,
-  message: issue => (issue.input === undefined ? 'this field' : 'an object'),
+  message: issue => (issue.input === undefined ? 'a value' : 'an object'),
 };
 
 function toFieldIssue(issue: v.BaseIssue<unknown>, parentPath: JSONPath): FieldIssue {
@@ -104,7 +104,7 @@ export async function parseBackup(
   const text = fileText.replace(/^\uFEFF/, '');
   // Another app's export can be large, and is refused without being parsed.
   if (!text.includes('"app"')) {
-    throw createFieldError('{}', { path: ['app'], expected: 'this field', received: undefined });
+    throw createFieldError('{}', { path: ['app'], expected: 'a value', received: undefined });
   }
   // Object() boxes a primitive root, which is then reported as lacking "app".
   const result = v.safeParse(fileSchema, Object(parseJson(text)), PARSE_CONFIG);

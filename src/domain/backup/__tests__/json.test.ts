@@ -35,6 +35,23 @@ test.each(['[', '{"a":', '0,', '\n', '\\n'])(
   },
 );
 
+test.each([
+  ['plain', (index: number) => `"key${index}":0`],
+  ['escaped', (index: number) => `"${index}\\"":0`],
+])('half a million %s key names are refused without being parsed', (_description, buildMember) => {
+  const members = Array.from({ length: 500_000 }, (_, index) => buildMember(index));
+  const parse = jest.spyOn(JSON, 'parse');
+
+  expect(() => parseJson(`{${members.join()}}`)).toThrow(TOO_COMPLEX);
+  expect(parse).not.toHaveBeenCalled();
+});
+
+test('a large file is accepted when only its notes look like key names', () => {
+  const records = Array.from({ length: 100_000 }, (_, index) => ({ note: `{"${index}":0,"a":0,` }));
+
+  expect(parseJson(JSON.stringify(records))).toHaveLength(records.length);
+});
+
 test('brackets inside text do not count as nesting', () => {
   const note = '[{'.repeat(140);
 

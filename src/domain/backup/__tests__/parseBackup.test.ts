@@ -72,7 +72,7 @@ describe('an error names the line, the field and the expected value', () => {
     [
       'a missing field',
       ['"onPlan":false,', ''],
-      'Line 13, “onPlan” of meal 2: expected this field, but found nothing.',
+      'Line 13, “onPlan” of meal 2: expected a value, but the field is missing.',
     ],
     [
       'a record that is not an object',
@@ -124,8 +124,9 @@ describe('an error names the line, the field and the expected value', () => {
       [/"phases": \[[^]*\]/, '"phases": {}'],
       'Line 23, “phases”: expected a list, but found an object.',
     ],
-    ['a missing collection', ['"moods"', '"mood"'], 'Line 1, “moods”: expected this field'],
+    ['a missing collection', ['"moods"', '"mood"'], 'Line 1, “moods”: expected a value'],
     ['a syntax error', ['"score":1,', '"score":1'], 'Line 21, near “score”: expected valid JSON.'],
+    ['a missing comma between records', [/("meal-1".*),/, '$1'], 'Line 13, near “meals”: expected'],
     ['a truncated file', [/"effort":null[^]*/, ''], 'Line 17, near “durationMin”: expected valid'],
   ])('for %s', async (_description, [original, replacement], message) => {
     await expect(parseEditedBackup(original, replacement)).rejects.toThrow(message);
