@@ -1,5 +1,5 @@
 /** The spreadsheet export: one CSV row for each day that has an entry. */
-import { group, mean, sum } from 'd3-array';
+import { ascending, mean, sum } from 'd3-array';
 import Papa from 'papaparse';
 import type { IsoDate } from '../utils/dates';
 import { roundTo } from '../utils/formatNumber';
@@ -10,6 +10,7 @@ import { getMeasureUnit, MEASURE_LABELS, MEASURE_LIMITS, MEASURES, type Measure 
 import { computePhaseSpans, findPhaseSpan } from './phases';
 import {
   getRecordDate,
+  type AnyRecord,
   type Meal,
   type Measurement,
   type Mood,
@@ -73,11 +74,11 @@ function sumWorkoutMinutes({ workouts }: Day): Cell {
   return isKnown ? sum(workouts, workout => workout.durationMin) : null;
 }
 
-function joinTexts(texts: (string | null)[]): string {
-  return texts.filter(Boolean).join(' | ');
+function joinTexts(texts: (string | null)[]): Cell {
+  return texts.filter(Boolean).join(' | ') || null;
 }
 
-function joinNotes(records: { note: string | null }[]): string {
+function joinNotes(records: { note: string | null }[]): Cell {
   return joinTexts(records.map(record => record.note));
 }
 
@@ -100,21 +101,27 @@ const HABIT_COLUMNS: Column[] = [
   { header: 'Mood notes', getCell: day => joinNotes(day.moods) },
 ];
 
+/** Fills a plain Map, because d3's `group` is several times slower on Hermes. */
 function groupByDay(records: RecordSet): Day[] {
-  const measurements = group(records.measurements, getRecordDate);
-  const meals = group(records.meals, getRecordDate);
-  const workouts = group(records.workouts, getRecordDate);
-  const moods = group(records.moods, getRecordDate);
   const phaseSpans = computePhaseSpans(records.phases);
-  const dates = new Set([measurements, meals, workouts, moods].flatMap(days => [...days.keys()]));
-  return [...dates].sort().map(date => ({
-    date,
-    measurements: measurements.get(date) ?? [],
-    meals: meals.get(date) ?? [],
-    workouts: workouts.get(date) ?? [],
-    moods: moods.get(date) ?? [],
-    phase: findPhaseSpan(phaseSpans, date)?.phase,
-  }));
+  const days = new Map<IsoDate, Day>();
+
+  function getDay(record: AnyRecord): Day {
+    const date = getRecordDate(record);
+    let day = days.get(date);
+    if (day === undefined) {
+      const phase = findPhaseSpan(phaseSpans, date)?.phase;
+      day = { date, phase, measurements: [], meals: [], workouts: [], moods: [] };
+      days.set(date, day);
+    }
+    return day;
+  }
+
+  records.measurements.forEach(measurement => getDay(measurement).measurements.push(measurement));
+  records.meals.forEach(meal => getDay(meal).meals.push(meal));
+  records.workouts.forEach(workout => getDay(workout).workouts.push(workout));
+  records.moods.forEach(mood => getDay(mood).moods.push(mood));
+  return Array.from(days.values()).sort((first, second) => ascending(first.date, second.date));
 }
 
 function formatRow(cells: Cell[]): string {
