@@ -1,20 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { expect, openTab, pressButton, test } from './fixtures';
+import { expect, importFile, openTab, pressButton, test } from './fixtures';
 
 async function exportFile(page: Page, format: 'backup' | 'spreadsheet') {
   await openTab(page, 'Settings');
   const downloadPromise = page.waitForEvent('download');
   await pressButton(page, `Export ${format}`);
   return readFile(await (await downloadPromise).path(), 'utf8');
-}
-
-async function importFile(page: Page, name: string, text: string) {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await pressButton(page, /^Import/);
-  await (
-    await chooserPromise
-  ).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
 }
 
 async function deleteAllData(page: Page) {

@@ -1,14 +1,11 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
-import { expect, openTab, pressButton, selectChoice, test } from './fixtures';
+import { expect, importFile, openTab, pressButton, selectChoice, test } from './fixtures';
 
-async function pickCsv(page: Page, buffer: Buffer) {
+async function pickCsv(page: Page, text: string) {
   await page.goto('/?data=empty');
   await openTab(page, 'Settings');
-  const chooserPromise = page.waitForEvent('filechooser');
-  await pressButton(page, 'Import');
-  const chooser = await chooserPromise;
-  await chooser.setFiles({ name: 'export.csv', mimeType: 'text/csv', buffer });
+  await importFile(page, 'export.csv', text);
 }
 
 function buildStrongExport(workoutCount: number, setCount: number) {
@@ -16,13 +13,13 @@ function buildStrongExport(workoutCount: number, setCount: number) {
     const date = new Date(Date.UTC(2018, 0, 1 + index)).toISOString().slice(0, 10);
     return `${date} 17:00:00,"Push",1h 12m,"Bench Press",90.0,8\n`.repeat(setCount);
   });
-  return Buffer.from(`Date,Workout Name,Duration,Exercise Name,Weight,Reps\n${rows.join('')}`);
+  return `Date,Workout Name,Duration,Exercise Name,Weight,Reps\n${rows.join('')}`;
 }
 
 test('an export with two people is asked about, imported and listed in the Log', async ({
   page,
 }) => {
-  await pickCsv(page, readFileSync('test/fixtures/csv/eufy-two-people.csv'));
+  await pickCsv(page, readFileSync('test/fixtures/csv/eufy-two-people.csv', 'utf8'));
 
   await selectChoice(page, 'A');
   await pressButton(page, 'Continue');

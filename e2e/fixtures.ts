@@ -28,4 +28,13 @@ export function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name, exact: true }).click();
 }
 
+/** Presses the screen's import button, and answers the file chooser with `text`. */
+export async function importFile(page: Page, name: string, text: string) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, /^Import/),
+  ]);
+  await chooser.setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+}
+
 export { expect };

@@ -1,7 +1,7 @@
 /** Every screen, sheet and prompt. The screenshot run and the accessibility run both visit these. */
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
-import { openTab, pressButton, selectChoice } from './fixtures';
+import { importFile, openTab, pressButton, selectChoice } from './fixtures';
 
 type Step = (page: Page) => Promise<unknown>;
 
@@ -46,11 +46,7 @@ const scrollToEnd: Step = page =>
 function importText(name: string, text: string): Step {
   return async page => {
     await openTab(page, 'Settings');
-    const [chooser] = await Promise.all([
-      page.waitForEvent('filechooser'),
-      pressButton(page, 'Import'),
-    ]);
-    await chooser.setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+    await importFile(page, name, text);
   };
 }
 
