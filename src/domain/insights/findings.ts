@@ -1,4 +1,4 @@
-import { sum } from 'd3-array';
+import { min, sum } from 'd3-array';
 import type { CompletedWeek } from './completedWeeks';
 import { alignWeeks, listPairs, type Pair, type PairFilter } from './pairs';
 import { computeZScore, fitPoints, isConstant, TOLERANCE, type Fit } from './statistics';
@@ -91,7 +91,7 @@ function createFinding({ combination, pairs, fit }: Candidate): Finding {
     lowerGroupMean: computeMeanDelta(lowerGroup),
     higherGroupMean: computeMeanDelta(higherGroup),
     lowerGroupCount: lowerGroup.length,
-    higherGroupMin: higherGroup.reduce((min, pair) => Math.min(min, pair.x), Infinity),
+    higherGroupMin: min(higherGroup, pair => pair.x) ?? fit.meanX,
     line: { slope: fit.slope, intercept: fit.meanY - fit.slope * fit.meanX },
     pairs,
   };

@@ -28,7 +28,8 @@ export function isConstant(values: readonly number[]): boolean {
 
 /** Each pass is one plain loop over all of its sums, because Hermes has no JIT to fuse them. */
 export function fitPoints(points: readonly Point[]): Fit {
-  let [sumX, sumY] = [0, 0];
+  let sumX = 0;
+  let sumY = 0;
   for (const { x, y } of points) {
     sumX += x;
     sumY += y;
@@ -36,7 +37,9 @@ export function fitPoints(points: readonly Point[]): Fit {
   const meanX = sumX / points.length;
   const meanY = sumY / points.length;
 
-  let [sumXX, sumXY, sumYY] = [0, 0, 0];
+  let sumXX = 0;
+  let sumXY = 0;
+  let sumYY = 0;
   for (const { x, y } of points) {
     const deviationX = x - meanX;
     const deviationY = y - meanY;

@@ -18,7 +18,7 @@ export const DELTA_MEASURES = ['waistDelta', 'weightDelta', 'bodyFatDelta'] as c
 export type DeltaMeasure = (typeof DELTA_MEASURES)[number];
 
 /** The count of weeks from a factor to the delta that it is paired with. */
-export const LAGS = [0, 1] as const;
+const LAGS = [0, 1] as const;
 export type Lag = (typeof LAGS)[number];
 
 export interface Combination {
