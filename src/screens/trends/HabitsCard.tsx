@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ReadoutText } from '../../components/charts/ReadoutText';
 import { hasMissingBars } from '../../components/charts/timeChartModel';
@@ -25,11 +25,13 @@ export function HabitsCard({ data }: HabitsCardProps): ReactElement {
   const cursorDay = useTrendsStore(state => state.cursorDay);
   const charts = useMemo(() => buildHabitCharts(data), [data]);
   const mergingText = describeMerging(data);
+  // Enlarged text leaves no room for the long title beside a date.
+  const hasShortTitle = useWindowDimensions().fontScale > 1 || mergingText !== null;
 
   return (
     <Card style={styles.card}>
       <CardHeader
-        title={mergingText === null ? 'Habits by week' : 'Habits'}
+        title={hasShortTitle ? 'Habits' : 'Habits by week'}
         caption={describeBarDates(data, cursorDay)}
         hasCursor={cursorDay !== null}
       />

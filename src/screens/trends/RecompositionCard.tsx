@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { LegendLabel } from '../../components/charts/LegendLabel';
 import { ReadoutText } from '../../components/charts/ReadoutText';
@@ -8,7 +8,7 @@ import { Figure } from '../../components/Figure';
 import { buildRecomposition, SERIES_LABELS, type Series } from '../../domain/series';
 import { useSettings } from '../../hooks/contexts';
 import { useTrendsStore } from '../../state/trendsStore';
-import { colors, spacing } from '../../theme';
+import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 import { MISSING_VALUE } from '../../utils/formatNumber';
 import { CardHeader } from './CardHeader';
 import { buildRecompositionChart } from './chartModels';
@@ -17,6 +17,9 @@ import { LineChartLegend } from './LineChartLegend';
 import type { TrendsData } from './loadTrends';
 import { describeLines, describeRate, getSeriesReadout } from './seriesReadout';
 import { TrendChart } from './TrendChart';
+
+/** At normal text size. With less room, the two columns stack. */
+const MIN_COLUMN_WIDTH = 120;
 
 interface SeriesFiguresProps {
   series: Series;
@@ -27,8 +30,9 @@ interface SeriesFiguresProps {
 function SeriesFigures({ series, data, cursorDay }: SeriesFiguresProps): ReactElement {
   const readout = getSeriesReadout(series, data, cursorDay);
   const rateText = describeRate(series);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
   return (
-    <View style={styles.figures}>
+    <View style={[styles.figures, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]}>
       <LegendLabel color={SERIES_COLORS[series.measure]} label={SERIES_LABELS[series.measure]} />
       {readout?.change ? (
         <Figure value={readout.change} unit={series.unit} />
@@ -85,6 +89,6 @@ export function RecompositionCard({ data }: RecompositionCardProps): ReactElemen
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  columns: { flexDirection: 'row', gap: spacing.sm },
-  figures: { flex: 1 },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  figures: { flexGrow: 1, minWidth: 0 },
 });
