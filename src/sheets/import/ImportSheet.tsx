@@ -15,21 +15,22 @@ export interface ImportSheetProps {
 
 /** Reads `file` and shows the importer for its content, or the reason that it has none. */
 export function ImportSheet({ file }: ImportSheetProps): ReactElement {
+  const title = `Import ${file.name}`;
   const content = useTask(() => readPickedFile(file)).query.data;
 
   if (content === undefined) {
     return (
-      <SheetLayout title={`Import ${file.name}`}>
+      <SheetLayout title={title}>
         <LoadingIndicator message="Reading the file" />
       </SheetLayout>
     );
   }
   switch (content.kind) {
     case 'json':
-      return <BackupImportSheet fileName={file.name} text={content.text} />;
+      return <BackupImportSheet title={title} text={content.text} />;
     case 'csv':
-      return <CsvImportSheet fileName={file.name} text={content.text} />;
+      return <CsvImportSheet title={title} text={content.text} />;
     default:
-      return <RefusedFileSheet fileName={file.name} refusal={FILE_REFUSALS[content.kind]} />;
+      return <RefusedFileSheet title={title} refusal={FILE_REFUSALS[content.kind]} />;
   }
 }

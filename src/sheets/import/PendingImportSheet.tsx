@@ -5,20 +5,16 @@ import type { Task } from '../../hooks/useTask';
 import { SheetLayout } from '../SheetLayout';
 
 export interface PendingImportSheetProps {
-  fileName: string;
+  title: string;
   label: string;
   /** Parses the file and reads the log that it is compared with. */
   task: Task<unknown>;
 }
 
 /** Shows the progress of `task`, or offers to run it again after it has failed. */
-export function PendingImportSheet({
-  fileName,
-  label,
-  task,
-}: PendingImportSheetProps): ReactElement {
+export function PendingImportSheet({ title, label, task }: PendingImportSheetProps): ReactElement {
   return (
-    <SheetLayout title={`Import ${fileName}`}>
+    <SheetLayout title={title}>
       {task.query.isError ? (
         <RetryCard
           title="Couldn't compare it with your log"

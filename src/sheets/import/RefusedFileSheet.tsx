@@ -9,27 +9,24 @@ import { colors } from '../../theme';
 import { SheetLayout } from '../SheetLayout';
 
 export interface RefusedFileSheetProps {
-  fileName: string;
+  title: string;
   refusal: FileRefusal;
 }
 
-export function RefusedFileSheet({ fileName, refusal }: RefusedFileSheetProps): ReactElement {
-  const { title, message } = refusal;
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`${title}. ${message}`),
-    [title, message],
-  );
+export function RefusedFileSheet({ title, refusal }: RefusedFileSheetProps): ReactElement {
+  const announcement = `${refusal.title}. ${refusal.message}`;
+  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
   return (
     <SheetLayout
-      title={`Import ${fileName}`}
+      title={title}
       footer={<Button label="OK" variant="secondary" onPress={closeSheet} />}
     >
       <MessageCard
         variant="inset"
         icon={FileX}
         iconColor={colors.textError}
-        title={title}
-        message={message}
+        title={refusal.title}
+        message={refusal.message}
       />
     </SheetLayout>
   );

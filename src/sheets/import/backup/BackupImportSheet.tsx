@@ -10,12 +10,12 @@ import { RefusedFileSheet } from '../RefusedFileSheet';
 import { RestorePrompt } from './RestorePrompt';
 
 export interface BackupImportSheetProps {
-  fileName: string;
+  title: string;
   text: string;
 }
 
 /** Validates a backup, then shows its first error or asks how to restore it. */
-export function BackupImportSheet({ fileName, text }: BackupImportSheetProps): ReactElement {
+export function BackupImportSheet({ title, text }: BackupImportSheetProps): ReactElement {
   const repo = useRepo();
   const today = useToday();
   const task = useTask(async onProgress => {
@@ -25,10 +25,10 @@ export function BackupImportSheet({ fileName, text }: BackupImportSheetProps): R
   const { query } = task;
 
   if (query.error instanceof BackupError) {
-    return <RefusedFileSheet fileName={fileName} refusal={query.error} />;
+    return <RefusedFileSheet title={title} refusal={query.error} />;
   }
   if (query.isSuccess) {
-    return <RestorePrompt fileName={fileName} preview={query.data} />;
+    return <RestorePrompt title={title} preview={query.data} />;
   }
-  return <PendingImportSheet fileName={fileName} label="Checking the backup" task={task} />;
+  return <PendingImportSheet title={title} label="Checking the backup" task={task} />;
 }

@@ -3,7 +3,6 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
 import { ErrorText } from '../../../components/ErrorText';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
@@ -15,14 +14,15 @@ import { showToast } from '../../../state/toastStore';
 import { colors, spacing } from '../../../theme';
 import { yieldToUi } from '../../../utils/slices';
 import { SheetLayout } from '../../SheetLayout';
+import { ButtonPair } from '../ButtonPair';
 import { BackupSummary } from './BackupSummary';
 
 export interface RestorePromptProps {
-  fileName: string;
+  title: string;
   preview: RestorePreview;
 }
 
-export function RestorePrompt({ fileName, preview }: RestorePromptProps): ReactElement {
+export function RestorePrompt({ title, preview }: RestorePromptProps): ReactElement {
   const writeChanges = useWriteChanges();
   const { submit, hasFailed } = useSheetSubmit(false);
   const [hasChosen, setHasChosen] = useState(false);
@@ -46,25 +46,23 @@ export function RestorePrompt({ fileName, preview }: RestorePromptProps): ReactE
     ) : (
       <>
         {hasFailed && <ErrorText message={SAVE_FAILED_MESSAGE} />}
-        <View style={styles.actions}>
-          <Button
-            label="Replace"
-            variant={isLogEmpty ? 'primary' : 'destructiveSecondary'}
-            onPress={() => restoreBackup(preview.replace)}
-            style={styles.action}
-          />
-          <Button
-            label="Merge"
-            variant={isLogEmpty ? 'secondary' : 'primary'}
-            onPress={() => restoreBackup(preview.merge)}
-            style={styles.action}
-          />
-        </View>
+        <ButtonPair
+          left={{
+            label: 'Replace',
+            variant: isLogEmpty ? 'primary' : 'destructiveSecondary',
+            onPress: () => restoreBackup(preview.replace),
+          }}
+          right={{
+            label: 'Merge',
+            variant: isLogEmpty ? 'secondary' : 'primary',
+            onPress: () => restoreBackup(preview.merge),
+          }}
+        />
       </>
     );
 
   return (
-    <SheetLayout title={`Import ${fileName}`} footer={footer}>
+    <SheetLayout title={title} footer={footer}>
       <BackupSummary preview={preview} />
       <RowGroup variant="inset">
         <ListRow
@@ -80,8 +78,6 @@ export function RestorePrompt({ fileName, preview }: RestorePromptProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, minWidth: '40%' },
   saving: {
     minHeight: 52,
     flexDirection: 'row',

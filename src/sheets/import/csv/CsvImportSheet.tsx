@@ -10,12 +10,12 @@ import { RefusedFileSheet } from '../RefusedFileSheet';
 import { ImportSteps } from './ImportSteps';
 
 export interface CsvImportSheetProps {
-  fileName: string;
+  title: string;
   text: string;
 }
 
 /** Reads a CSV file and the log that it is compared with, then starts the import's steps. */
-export function CsvImportSheet({ fileName, text }: CsvImportSheetProps): ReactElement {
+export function CsvImportSheet({ title, text }: CsvImportSheetProps): ReactElement {
   const repo = useRepo();
   const task = useTask(async onProgress => {
     const table = await readTable(text, onProgress);
@@ -26,10 +26,10 @@ export function CsvImportSheet({ fileName, text }: CsvImportSheetProps): ReactEl
   if (task.query.isSuccess) {
     const { table, stored, refusal } = task.query.data;
     return refusal === null ? (
-      <ImportSteps title={`Import ${fileName}`} table={table} stored={stored} />
+      <ImportSteps title={title} table={table} stored={stored} />
     ) : (
-      <RefusedFileSheet fileName={fileName} refusal={refusal} />
+      <RefusedFileSheet title={title} refusal={refusal} />
     );
   }
-  return <PendingImportSheet fileName={fileName} label="Reading the file" task={task} />;
+  return <PendingImportSheet title={title} label="Reading the file" task={task} />;
 }

@@ -1,12 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/RowGroup';
 import type { Mapping } from '../../../domain/csv/mapping';
 import type { Answer, Question } from '../../../domain/csv/questions';
 import { colors, spacing } from '../../../theme';
 import { SheetLayout } from '../../SheetLayout';
+import { ButtonPair } from '../ButtonPair';
 import { OptionRow } from './OptionRow';
 
 export interface QuestionStepProps {
@@ -27,15 +27,14 @@ export function QuestionStep({
   useEffect(() => AccessibilityInfo.announceForAccessibility(question.title), [question.title]);
 
   const footer = (
-    <View style={styles.actions}>
-      <Button label="Columns" variant="secondary" onPress={onShowColumns} style={styles.action} />
-      <Button
-        label="Continue"
-        disabled={selected === null}
-        onPress={() => selected && onAnswer(selected.patch)}
-        style={styles.action}
-      />
-    </View>
+    <ButtonPair
+      left={{ label: 'Columns', variant: 'secondary', onPress: onShowColumns }}
+      right={{
+        label: 'Continue',
+        disabled: selected === null,
+        onPress: () => selected && onAnswer(selected.patch),
+      }}
+    />
   );
   return (
     <SheetLayout title={title} footer={footer}>
@@ -64,6 +63,4 @@ export function QuestionStep({
 
 const styles = StyleSheet.create({
   question: { gap: spacing.xs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, minWidth: '40%' },
 });

@@ -18,13 +18,14 @@ export function useImportPlan(table: Table, mapping: Mapping, stored: RecordSet)
   const { clock } = useServices();
   const displayUnits = useSettings();
   const today = useToday();
-  const [progress, onProgress] = useState(0);
+  const [progress, setProgress] = useState(0);
   const { data, isPlaceholderData: isStale } = useQuery({
     queryKey: ['importPlan', useId(), mapping],
     queryFn: () => {
-      onProgress(0);
+      setProgress(0);
       const now = clock.getNow();
-      return planImport({ table, mapping, now, today, displayUnits, onProgress }, stored);
+      const context = { table, mapping, now, today, displayUnits, onProgress: setProgress };
+      return planImport(context, stored);
     },
     placeholderData: keepPreviousData,
     gcTime: 0,
