@@ -1,6 +1,6 @@
 /** Runs the CSV import without its screens. */
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join, parse } from 'node:path';
 import type { CsvCollection, Mapping } from '../src/domain/csv/mapping';
 import { planImport } from '../src/domain/csv/planImport';
 import { proposeMapping } from '../src/domain/csv/proposeMapping';
@@ -9,7 +9,9 @@ import { readTable } from '../src/domain/csv/readTable';
 import { createEmptyRecordSet, DEFAULT_SETTINGS, type RecordSet } from '../src/domain/records';
 import { TODAY } from './builders';
 
-export const CSV_FIXTURE_DIRECTORY = join(__dirname, 'fixtures', 'csv');
+const CSV_FIXTURE_DIRECTORY = join(__dirname, 'fixtures', 'csv');
+
+export const CSV_FIXTURE_NAMES = readdirSync(CSV_FIXTURE_DIRECTORY).map(path => parse(path).name);
 
 export function readCsvFixture(name: string) {
   return readFileSync(join(CSV_FIXTURE_DIRECTORY, `${name}.csv`), 'utf8');

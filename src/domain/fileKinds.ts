@@ -1,7 +1,10 @@
 /** Identifies a picked file by its content, because names and MIME types are unreliable. */
+import { formatInteger } from '../utils/formatNumber';
 
 export const MAX_FILE_SIZE_MB = 32;
 export const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MB * 1024 * 1024;
+/** Bounds the memory that a CSV file of very short rows takes. */
+const MAX_CSV_ROW_COUNT = 500_000;
 
 /** What the user is told about a file that cannot be imported. */
 export interface FileRefusal {
@@ -15,6 +18,10 @@ export const FILE_REFUSALS = {
   oversized: {
     title: `This file is over ${MAX_FILE_SIZE_MB} MB`,
     message: `Pick ${EXPECTED_FILES}. Split a larger CSV file and import each part.`,
+  },
+  tooManyRows: {
+    title: `This file has over ${formatInteger(MAX_CSV_ROW_COUNT)} rows`,
+    message: 'Export a shorter date range, or split the file and import each part.',
   },
   unreadable: {
     title: "Couldn't open this file",
@@ -43,8 +50,7 @@ export const FILE_REFUSALS = {
   binary: { title: "This isn't a text file", message: `Pick ${EXPECTED_FILES} instead.` },
 } satisfies Record<string, FileRefusal>;
 
-export type RefusedFileKind = keyof typeof FILE_REFUSALS;
-export type FileKind = 'json' | 'csv' | RefusedFileKind;
+export type FileKind = 'json' | 'csv' | keyof typeof FILE_REFUSALS;
 
 const SAMPLE_LENGTH = 8192;
 
@@ -70,11 +76,17 @@ const SIGNATURES: [FileKind, RegExp][] = [
 ];
 /* eslint-enable no-control-regex */
 
+/** Blank rows do not count, because Excel can write a million of them under a table. */
+function exceedsMaxRowCount(text: string): boolean {
+  return text.split(/[\r\n][^\w\r\n]*\w/, MAX_CSV_ROW_COUNT + 1).length > MAX_CSV_ROW_COUNT;
+}
+
 /** Any text that has no other signature is treated as CSV. */
 export function detectFileKind(text: string): FileKind {
   if (!/\S/.test(text)) {
     return 'empty';
   }
   const sample = text.slice(0, SAMPLE_LENGTH);
-  return SIGNATURES.find(([, pattern]) => pattern.test(sample))?.[0] ?? 'csv';
+  const signature = SIGNATURES.find(([, pattern]) => pattern.test(sample));
+  return signature?.[0] ?? (exceedsMaxRowCount(text) ? 'tooManyRows' : 'csv');
 }

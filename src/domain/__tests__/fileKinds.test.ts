@@ -17,6 +17,8 @@ test.each([
   ['CSV', CSV, 'csv'],
   ['CSV with a bracketed header', '[Date];[Weight]\n', 'csv'],
   ['CSV in a legacy code page', 'Datum;K\xf6rperfett\n', 'csv'],
+  ['CSV above a million blank rows', CSV + ',\r\n'.repeat(1_000_000), 'csv'],
+  ['CSV of a million rows', CSV + '1\n'.repeat(1_000_000), 'tooManyRows'],
   ['no bytes', '', 'empty'],
   ['only a byte order mark and whitespace', '\xef\xbb\xbf \r\n', 'empty'],
   ['an .xlsx workbook', `${ZIP_HEADER}xl/workbook.xml`, 'workbook'],

@@ -1,4 +1,4 @@
-/** Reads numbers with optional units: `82,4`, `181.0 lbs`, `12 st 7`, `1h 12m`, `1:12:00`. */
+/** Reads numbers with optional units: `82,4`, `181.0 lbs`, `32 1/2`, `12 st 7`, `1h 12m`, `1:12:00`. */
 import { convertToMetric } from '../../utils/units';
 
 export type Dimension = 'mass' | 'length' | 'ratio' | 'time';
@@ -51,6 +51,8 @@ export interface Quantity {
 
 /** Either separator is decimal, because no valid value is written with thousands. */
 const NUMBER_PATTERN = /(\d+(?:[.,]\d+)?(?:e[+-]\d+)?)/;
+/** A tape measure's halves, quarters and eighths. */
+const FRACTION_PATTERN = /^(\d+) ([1-7])\/([248])(?!\d)/;
 const CLOCK_PATTERN = /^(\d+):([0-5]\d)(?::([0-5]\d))?$/;
 /** No workout lasts longer than this, so `45:00` is minutes and seconds. */
 const MAX_CLOCK_HOURS = 9;
@@ -85,9 +87,17 @@ function sumParts([number = '', suffix = '', ...rest]: string[]): Quantity | nul
   return { amount: amount + (remainder.amount * UNITS[subunit].factor) / UNITS[unit].factor, unit };
 }
 
+function expandFraction(text: string): string {
+  return text.replace(
+    FRACTION_PATTERN,
+    (_, whole: string, numerator: string, denominator: string) =>
+      String(Number(whole) + Number(numerator) / Number(denominator)),
+  );
+}
+
 /** Returns null unless all of `text` is a quantity. */
 export function parseQuantity(text: string): Quantity | null {
-  const [prefix, ...parts] = text.trim().toLowerCase().split(NUMBER_PATTERN);
+  const [prefix, ...parts] = expandFraction(text.trim()).toLowerCase().split(NUMBER_PATTERN);
   if (prefix !== '' || parts.length === 0) {
     return null;
   }

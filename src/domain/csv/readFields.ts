@@ -20,6 +20,9 @@ export interface ImportContext {
   onProgress?: ProgressListener;
 }
 
+/** Marks a date cell such as "Average 2026-03-08", whose row is not a reading. */
+const SUMMARY_LABEL_PATTERN = /avg|average|mean|total|goal|target|schnitt|ziel|moyenne/i;
+
 export function readCell(row: Row, field: Field, { mapping }: ImportContext): string {
   return getCell(row, mapping.columnIndexes[field]);
 }
@@ -38,6 +41,9 @@ export function readWallClock(cell: string, { mapping }: ImportContext): WallClo
 export function readDate(row: Row, context: ImportContext): WallClock {
   const cell = readCell(row, 'date', context);
   const wallClock = readWallClock(cell, context);
+  if (SUMMARY_LABEL_PATTERN.test(cell)) {
+    throw new RowError(`${quoteCell(cell)} marks a summary or a goal.`);
+  }
   if (!v.is(dateSchema, wallClock.date)) {
     throw new RowError(`${quoteCell(cell)} is before 1970.`);
   }

@@ -7,7 +7,6 @@ import {
   fillDateLines,
   joinDateColumns,
   joinStoneColumns,
-  MAX_COLUMN_COUNT,
   mergeUnitRow,
   pivotMeasureRows,
   type Grid,
@@ -15,6 +14,8 @@ import {
 import { findHeader, selectSection } from './sections';
 import { getCell, type Column, type Row, type Table } from './table';
 
+/** Bounds the work and the column picker for a file that is not really a table. */
+const MAX_COLUMN_COUNT = 200;
 const SAMPLE_COUNT = 10;
 
 function describeColumn(header: string, index: number, rows: readonly Row[]): Column {

@@ -12,9 +12,8 @@ export interface Grid {
   isPivoted: boolean;
 }
 
-/** Bounds the work and the column picker for a file that is not really a table. */
-export const MAX_COLUMN_COUNT = 200;
-
+/** Bounds the cells of a pivoted table, since an Apple Health export can name over 100 measures. */
+const MAX_PIVOTED_NAME_COUNT = 30;
 const POUNDS_PER_STONE = 14;
 
 const UNIT_COMMENT_PATTERN = /^\W*units?\W+([a-z]+)/i;
@@ -116,6 +115,13 @@ export function joinStoneColumns(grid: Grid): Grid {
   return { ...grid, rows };
 }
 
+/** Returns the known names first, so that only unknown ones fall outside the limit. */
+function listMeasureNames(rows: readonly Row[], nameIndex: number): string[] {
+  const names = listDistinctCells(rows, nameIndex);
+  const knownNames = names.filter(name => parseHeader(name).role !== null);
+  return Array.from(new Set(knownNames.concat(names))).slice(0, MAX_PIVOTED_NAME_COUNT);
+}
+
 /** FitNotes and Apple Health write a measure's name and value on each row. Each name becomes a column. */
 export function pivotMeasureRows(grid: Grid): Grid {
   const nameIndex = findColumnIndex(grid, 'measureName');
@@ -127,9 +133,10 @@ export function pivotMeasureRows(grid: Grid): Grid {
   const keptIndexes = grid.headers
     .map((_, index) => index)
     .filter(index => index !== nameIndex && index !== valueIndex && index !== unitIndex);
-  const names = listDistinctCells(grid.rows, nameIndex).slice(0, MAX_COLUMN_COUNT);
+  const names = listMeasureNames(grid.rows, nameIndex);
+  const namedRows = grid.rows.filter(row => names.includes(getCell(row, nameIndex)));
 
-  const rows = grid.rows.map(row => {
+  const rows = namedRows.map(row => {
     const rowName = getCell(row, nameIndex);
     const value = getCell(row, valueIndex);
     const quantity = value === '' ? '' : `${value} ${getCell(row, unitIndex)}`;

@@ -53,6 +53,16 @@ test('Apple Health rows of one day form one measurement, with body fat as a frac
   expect(measurements).toMatchObject([{ date: '2016-09-28', weightKg: 82.4, bodyFatPct: 15 }]);
 });
 
+test('a weight is found after hundreds of other measures', async () => {
+  const otherRows = Array.from({ length: 300 }, (_, index) => `2026-03-13,Metric ${index},1,g`);
+
+  const { measurements } = await importCsv(
+    ['Date,Type,Value,Unit', ...otherRows, '2026-03-13,BodyMass,82,kg'].join('\n'),
+  );
+
+  expect(measurements).toMatchObject([{ weightKg: 82 }]);
+});
+
 test('a second reading of a measure on one day starts a second measurement', async () => {
   const { measurements } = await importCsv(
     'Date,Measurement,Value,Unit\n2026-03-13,Weight,82,kg\n2026-03-13,Weight,83,kg',

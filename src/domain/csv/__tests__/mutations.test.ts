@@ -1,15 +1,12 @@
-import { readdirSync } from 'node:fs';
 import fc from 'fast-check';
 import * as v from 'valibot';
 import { TODAY } from '../../../../test/builders';
-import { CSV_FIXTURE_DIRECTORY, importCsv, readCsvFixture } from '../../../../test/csv';
+import { CSV_FIXTURE_NAMES, importCsv, readCsvFixture } from '../../../../test/csv';
 import { getRecordDate } from '../../records';
 import { RECORD_SCHEMAS } from '../../schemas';
 import { CSV_COLLECTIONS } from '../mapping';
 
-const SAMPLES = readdirSync(CSV_FIXTURE_DIRECTORY).map(fileName =>
-  readCsvFixture(fileName.replace('.csv', '')),
-);
+const SAMPLES = CSV_FIXTURE_NAMES.map(readCsvFixture);
 
 const PUNCTUATION = ['', ',', ';', '"', '\n', '\r', '\t', '.', '-', ':', '/', '\0', '\uD83D'];
 const VALUES = ['0', '9', '99999', '1e+999', 'kg', '%', 'Z', '__proto__', 'x'.repeat(300)];

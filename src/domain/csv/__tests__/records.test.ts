@@ -12,6 +12,7 @@ describe('measurements', () => {
     ['2027-01-11,82,,', '“2027-01-11” is in the future.'],
     ['1926-03-13,82,,', '“1926-03-13” is before 1970.'],
     ['March 13,82,,', "“March 13” isn't a real day, month and year."],
+    [`Average ${DATE},82,,`, `“Average ${DATE}” marks a summary or a goal.`],
     [',82,,', 'The date is missing.'],
     [`${DATE},sick,,`, "“sick” isn't a weight value."],
     [`${DATE},88 cm,,`, "“88 cm” isn't a weight value."],

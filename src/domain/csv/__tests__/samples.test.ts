@@ -1,5 +1,4 @@
-import { readdirSync } from 'node:fs';
-import { CSV_FIXTURE_DIRECTORY, importCsv, readCsvFixture } from '../../../../test/csv';
+import { CSV_FIXTURE_NAMES, importCsv, readCsvFixture } from '../../../../test/csv';
 import { setTimeZone } from '../../../../test/timeZones';
 
 const WEIGHT_UNIT_QUESTION = 'Which unit is the weight in?';
@@ -183,8 +182,8 @@ test('daylio gives the rounded mean of each day and asks about a custom label', 
   });
 });
 
-test.each(readdirSync(CSV_FIXTURE_DIRECTORY))('importing %s twice adds nothing', async fileName => {
-  const text = readCsvFixture(fileName.replace('.csv', ''));
+test.each(CSV_FIXTURE_NAMES)('importing %s twice adds nothing', async name => {
+  const text = readCsvFixture(name);
   const options = { mapping: { isConfirmed: true }, answersRemaining: true };
   const { newRecords } = await importCsv(text, options);
 
