@@ -13,7 +13,7 @@ const MAX_OPENING_BRACKET_COUNT = 400_000;
 const MAX_TOKEN_COUNT = 2_500_000;
 
 /** Below this, parsing is quick whatever the keys are, so their names are not counted. */
-const LARGE_FILE_TOKEN_COUNT = 400_000;
+const LARGE_FILE_TOKEN_COUNT = 500_000;
 
 const TOO_COMPLEX = {
   title: "This isn't a Beltline backup",

@@ -38,8 +38,8 @@ test.each(['[', '{"a":', '0,', '\n', '\\n'])(
 test.each([
   ['plain', (index: number) => `"key${index}":0`],
   ['escaped', (index: number) => `"${index}\\"":0`],
-])('half a million %s key names are refused without being parsed', (_description, buildMember) => {
-  const members = Array.from({ length: 500_000 }, (_, index) => buildMember(index));
+])('600,000 %s key names are refused without being parsed', (_description, buildMember) => {
+  const members = Array.from({ length: 600_000 }, (_, index) => buildMember(index));
   const parse = jest.spyOn(JSON, 'parse');
 
   expect(() => parseJson(`{${members.join()}}`)).toThrow(TOO_COMPLEX);
