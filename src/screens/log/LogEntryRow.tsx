@@ -73,6 +73,8 @@ function SwipeableEntry({
         childrenContainerStyle={styles.row}
       >
         <ListRow
+          // Without a key, the focus would follow a deleted entry's cell to its next entry.
+          key={record.id}
           {...getEntryIcon(entry)}
           {...describeEntry(entry, units)}
           subtitleLineLimit={2}
