@@ -15,6 +15,12 @@ import { colors, MOTION_DURATION_MS, radius, SCREEN_MARGIN, spacing } from '../t
 import { Prompt } from './Prompt';
 
 const OPEN_ANIMATION = { duration: MOTION_DURATION_MS, dampingRatio: 1 };
+const BACKDROP_PROPS = {
+  role: 'button',
+  'aria-label': 'Dismiss',
+  // Without this, VoiceOver taps the backdrop's centre, which a tall sheet covers.
+  onAccessibilityTap: dismissSheet,
+} as const;
 
 /** Presents the content that `openSheet` requests. */
 export function SheetHost(): ReactElement {
@@ -55,7 +61,7 @@ export function SheetHost(): ReactElement {
       useBottomSafeAreaPadding={false}
       overlayColor={colors.scrim}
       defaultOverlayOpacity={0.6}
-      backdropProps={{ role: 'button', 'aria-label': 'Dismiss', disabled: ignoresTouches }}
+      backdropProps={{ ...BACKDROP_PROPS, disabled: ignoresTouches }}
       containerStyle={styles.sheet}
       indicatorStyle={styles.indicator}
       onRequestClose={dismissSheet}

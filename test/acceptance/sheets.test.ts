@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
+import { DeviceEventEmitter, Keyboard, ScrollView, TextInput } from 'react-native';
 import { enterText, logWeight, pressButton } from '../actions';
 import { buildMeasurement } from '../builders';
-import { advanceTime, renderApp } from '../renderApp';
+import { advanceTime, renderApp, waitUntilSettled } from '../renderApp';
 
 const TAP_INTERVAL_MS = 100;
 
@@ -61,6 +61,19 @@ describe('dismissing a sheet', () => {
     expect(screen.queryByLabelText('Note')).toBeNull();
   });
 
+  test.each([
+    ['accessibilityTap', 'Dismiss'],
+    ['accessibilityEscape', 'On plan'],
+  ])("works through VoiceOver's %s", async (eventName, focusedButton) => {
+    await renderApp();
+    await pressButton('Log meal');
+
+    fireEvent(screen.getByRole('button', { name: focusedButton }), eventName);
+    await waitUntilSettled();
+
+    expect(screen.queryByLabelText('Note')).toBeNull();
+  });
+
   test('disables its buttons while it closes', async () => {
     const { repo } = await renderApp();
     await pressButton('Log meal');
@@ -109,4 +122,14 @@ test('a sheet scrolls to the focused input once the keyboard has appeared', asyn
   act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 336 } }));
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenCalledTimes(1);
+});
+
+test('opening the date panel closes the keyboard', async () => {
+  await renderApp();
+  await pressButton('Log meal');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressButton(/change date/);
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

@@ -7,16 +7,14 @@ import { AppText } from '../../components/AppText';
 import { BrandMark } from '../../components/BrandMark';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { buildChoices } from '../../components/choices';
 import { ErrorText } from '../../components/ErrorText';
 import { ListRow } from '../../components/ListRow';
-import { SectionLabel } from '../../components/SectionLabel';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { SAVE_FAILED_MESSAGE } from '../../domain/labels';
 import { useSettings } from '../../hooks/contexts';
 import { useWriteChanges } from '../../hooks/useWriteChanges';
 import { colors, MAX_COMPACT_FONT_SCALE, SCREEN_MARGIN, spacing } from '../../theme';
 import { LENGTH_UNITS, WEIGHT_UNITS } from '../../utils/units';
+import { UnitField } from './UnitField';
 
 export function OnboardingScreen(): ReactElement {
   const settings = useSettings();
@@ -48,24 +46,13 @@ export function OnboardingScreen(): ReactElement {
             subtitle="No account, cloud, analytics or ads."
           />
         </Card>
-        <View style={styles.field}>
-          <SectionLabel>Weight</SectionLabel>
-          <SegmentedControl
-            label="Weight unit"
-            choices={buildChoices(WEIGHT_UNITS)}
-            value={weightUnit}
-            onChange={setWeightUnit}
-          />
-        </View>
-        <View style={styles.field}>
-          <SectionLabel>Waist</SectionLabel>
-          <SegmentedControl
-            label="Waist unit"
-            choices={buildChoices(LENGTH_UNITS)}
-            value={lengthUnit}
-            onChange={setLengthUnit}
-          />
-        </View>
+        <UnitField
+          label="Weight"
+          units={WEIGHT_UNITS}
+          value={weightUnit}
+          onChange={setWeightUnit}
+        />
+        <UnitField label="Waist" units={LENGTH_UNITS} value={lengthUnit} onChange={setLengthUnit} />
       </ScrollView>
       <View style={styles.footer}>
         {write.isError && <ErrorText message={SAVE_FAILED_MESSAGE} />}
@@ -84,6 +71,5 @@ const styles = StyleSheet.create({
   introduction: { gap: spacing.xs },
   name: { marginTop: spacing.lg },
   privacy: { padding: spacing.xs },
-  field: { gap: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.md },
 });

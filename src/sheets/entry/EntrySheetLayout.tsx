@@ -1,5 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { ErrorText } from '../../components/ErrorText';
 import { Pill } from '../../components/Pill';
 import { SAVE_FAILED_MESSAGE } from '../../domain/labels';
@@ -44,6 +45,12 @@ export function EntrySheetLayout({
   const message = entryDate.error ?? error ?? (hasSaveFailed ? SAVE_FAILED_MESSAGE : null);
   const errorText = message !== null && <ErrorText message={message} />;
 
+  function toggleDatePanel(): void {
+    // Above an open keyboard, the sheet would scroll past the panel to the focused input.
+    Keyboard.dismiss();
+    setIsDatePanelOpen(!isDatePanelOpen);
+  }
+
   if (prompt) {
     return (
       <SheetLayout title={title} action={null}>
@@ -62,7 +69,7 @@ export function EntrySheetLayout({
           aria-label={`${dateLabel}, change date`}
           aria-expanded={isDatePanelOpen}
           isHighlighted={isDatePanelOpen}
-          onPress={() => setIsDatePanelOpen(!isDatePanelOpen)}
+          onPress={toggleDatePanel}
         />
       }
       footer={
