@@ -54,7 +54,8 @@ export function SheetHost(): ReactElement {
   return (
     <ActionSheet
       ref={sheetRef}
-      gestureEnabled
+      gestureEnabled={!ignoresTouches}
+      headerAlwaysVisible
       overdrawEnabled={false}
       openAnimationConfig={OPEN_ANIMATION}
       // The library drops its own bottom inset on any keyboard event, even a suppressed keyboard.
