@@ -2,7 +2,7 @@ import { MEASURE_LIMITS } from '../../src/domain/measures';
 import { NOTE_MAX_LENGTH } from '../../src/domain/notes';
 import { getRecordDate, type ChangeSet, type RecordSet } from '../../src/domain/records';
 import { getWeekEnd } from '../../src/domain/weeks';
-import { DAYS_PER_WEEK, getWeekStart, type IsoDate } from '../../src/utils/dates';
+import { DAYS_PER_WEEK, DAYS_PER_YEAR, getWeekStart, type IsoDate } from '../../src/utils/dates';
 import { toLocalDate, toTimestamp } from '../../src/utils/timestamps';
 import { generateHistory } from './generateHistory';
 import type { PhasePlan } from './simulateLifter';
@@ -56,7 +56,7 @@ function removeLaterEntries(records: RecordSet, now: Date): RecordSet {
 }
 
 function generateYears(yearCount: number, now: Date): RecordSet {
-  const options = { lastDate: toLocalDate(now), dayCount: yearCount * 365, seed: 1 };
+  const options = { lastDate: toLocalDate(now), dayCount: yearCount * DAYS_PER_YEAR, seed: 1 };
   return removeLaterEntries(generateHistory(options), now);
 }
 

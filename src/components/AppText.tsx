@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { colors, MAX_FONT_SCALE, textStyles, type TextVariant } from '../theme';
+import {
+  colors,
+  fontSize,
+  MAX_FONT_SCALE,
+  MAX_HEADING_FONT_SCALE,
+  textStyles,
+  type TextVariant,
+} from '../theme';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -15,9 +22,10 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
+  const isHeading = textStyles[variant].fontSize >= fontSize.lg;
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isHeading ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE}
       style={[textStyles[variant], { color, textAlign: align }, style]}
       {...textProps}
     />

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, MAX_HEADING_FONT_SCALE, spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -28,11 +28,12 @@ export function ListRow({
   trailing,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const hasRoomForIcon = useWindowDimensions().fontScale <= MAX_HEADING_FONT_SCALE;
   const isPressable = touchableProps.onPress !== undefined;
   const chevron = isPressable && <ChevronRight size={18} color={colors.textTertiary} />;
   const content = (
     <>
-      {icon && <IconTile icon={icon} color={iconColor} />}
+      {icon && hasRoomForIcon && <IconTile icon={icon} color={iconColor} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={titleColor}>
           {title}

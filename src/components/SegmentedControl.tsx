@@ -56,12 +56,13 @@ export function SegmentedControl<Value extends string | number>({
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     paddingHorizontal: spacing.xs,
     borderRadius: radius.control,
     backgroundColor: colors.cardBackground,
   },
   insetTrack: { backgroundColor: colors.screenBackground },
-  segment: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  segment: { flexGrow: 1, paddingVertical: spacing.xs },
   thumb: {
     minWidth: MIN_TOUCH_SIZE,
     flexGrow: 1,

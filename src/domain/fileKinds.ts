@@ -1,7 +1,7 @@
 /** Identifies a picked file by its content, because names and MIME types are unreliable. */
 import { formatInteger } from '../utils/formatNumber';
 
-export const MAX_FILE_SIZE_MB = 32;
+const MAX_FILE_SIZE_MB = 32;
 export const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MB * 1024 * 1024;
 /** Bounds the memory that a CSV file of very short rows takes. */
 const MAX_CSV_ROW_COUNT = 500_000;

@@ -13,6 +13,8 @@ export const fontSize = {
 
 /** The largest system text scale that the layouts support. */
 export const MAX_FONT_SCALE = 2;
+/** The largest scale for text of size `lg` or more, whose long words would otherwise break. */
+export const MAX_HEADING_FONT_SCALE = 1.6;
 /** The largest scale for text in a fixed row of columns, such as tabs and segments. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
 

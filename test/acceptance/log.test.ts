@@ -140,3 +140,16 @@ test('Undo keeps a mood that was saved for the same day since the deletion', asy
   expect(screen.getByText('That day has a newer mood.')).toBeOnTheScreen();
   expect(await repo.listRecords('moods')).toMatchObject([{ score: 5 }]);
 });
+
+test('an edit shows in a Log that is filtered and jumped to an earlier date', async () => {
+  await renderLog({ meals: [buildMeal({ timestamp: '2025-05-01T12:00:00+02:00' })] });
+  await selectChoice('Meals');
+  await pressButton('Jump to date');
+  await enterText('Date', '2025-05-01');
+  await pressButton('Show entries');
+
+  await pressButton(/On plan/);
+  await pressButton('Off plan');
+
+  expect(screen.getByText('Off plan')).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { Domain, Plot } from './plot';
@@ -14,7 +14,7 @@ export interface CursorSurfaceProps {
 }
 
 /** Covers a chart, and reports the day under a tap or a horizontal drag. */
-export function CursorSurface({ plot, days, onMove }: CursorSurfaceProps): ReactElement {
+function GestureSurface({ plot, days, onMove }: CursorSurfaceProps): ReactElement {
   const gesture = useMemo(() => {
     function moveCursor({ x }: { x: number }): void {
       onMove(Math.min(days[1], Math.max(days[0], Math.round(plot.x.invert(x)))));
@@ -36,3 +36,6 @@ export function CursorSurface({ plot, days, onMove }: CursorSurfaceProps): React
     </GestureDetector>
   );
 }
+
+/** Memoized, so that a drag does not update the gesture handlers on every move. */
+export const CursorSurface = memo(GestureSurface);

@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { ChipGroup } from '../../components/ChipGroup';
 import { buildChoices } from '../../components/choices';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { INSIGHT_PERIODS, type InsightPeriod } from '../../domain/insights/pairs';
@@ -28,8 +26,6 @@ export function InsightFilters({
   phaseKind,
   phaseKinds,
 }: InsightFiltersProps): ReactElement {
-  // With enlarged text the phase names outgrow one row, and chips can wrap.
-  const PhaseControl = useWindowDimensions().fontScale > 1 ? ChipGroup : SegmentedControl;
   return (
     <>
       <SegmentedControl
@@ -39,7 +35,7 @@ export function InsightFilters({
         onChange={choice => useInsightsStore.setState({ period: choice })}
       />
       {phaseKinds.length > 0 && (
-        <PhaseControl
+        <SegmentedControl
           label="Phase"
           choices={buildChoices(['all', ...phaseKinds] as const, PHASE_CHOICE_LABELS)}
           value={phaseKind ?? 'all'}

@@ -6,12 +6,12 @@ import { useToday } from '../../hooks/contexts';
 import { DateRow } from '../../sheets/DateRow';
 import { SheetLayout } from '../../sheets/SheetLayout';
 import { closeSheet } from '../../state/sheetStore';
-import { addDays, type IsoDate } from '../../utils/dates';
+import { addDays, DAYS_PER_YEAR, type IsoDate } from '../../utils/dates';
 
 const SHORTCUTS = [
   { label: 'A week ago', dayCount: 7 },
   { label: '4 weeks ago', dayCount: 28 },
-  { label: 'A year ago', dayCount: 365 },
+  { label: 'A year ago', dayCount: DAYS_PER_YEAR },
 ];
 
 export interface JumpToDateSheetProps {

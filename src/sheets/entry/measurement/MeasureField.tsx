@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, type TextInput } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { NumberInput } from '../../../components/NumberInput';
 import { SectionLabel } from '../../../components/SectionLabel';
@@ -51,7 +51,12 @@ export function MeasureField({
   }, [isActive, text]);
 
   return (
-    <View style={[styles.field, isActive && styles.active, isInvalid && styles.invalid]}>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={onActivate}
+      style={[styles.field, isActive && styles.active, isInvalid && styles.invalid]}
+    >
       <SectionLabel aria-hidden maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {label}
       </SectionLabel>
@@ -75,14 +80,7 @@ export function MeasureField({
       >
         {lastText === null ? ' ' : `Last ${lastText}`}
       </AppText>
-      {/* A tap on the input itself would move the caret, and leave Android's keyboard open. */}
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={onActivate}
-        style={StyleSheet.absoluteFill}
-      />
-    </View>
+    </Pressable>
   );
 }
 

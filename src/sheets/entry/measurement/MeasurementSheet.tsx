@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { ErrorText } from '../../../components/ErrorText';
 import type {
   MeasurementAnswers,
   MeasurementQuestion,
 } from '../../../domain/entry/measurementSave';
+import type { Measure } from '../../../domain/measures';
 import type { Measurement } from '../../../domain/records';
 import { useSheetSubmit } from '../../../hooks/useSheetSubmit';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
@@ -37,6 +38,15 @@ export function MeasurementSheet({ stored }: MeasurementSheetProps): ReactElemen
   const { submit, hasFailed } = useSheetSubmit(fields.hasChanges || note.hasChanges);
 
   const [fieldError] = fields.errors;
+
+  function activateMeasure(measure: Measure): void {
+    if (isEditingNote) {
+      // Android keeps its keyboard open when the focus moves to an input that suppresses it.
+      Keyboard.dismiss();
+      setIsEditingNote(false);
+    }
+    fields.setActiveMeasure(measure);
+  }
 
   function save(answers: MeasurementAnswers): void {
     const values = fields.validateValues();
@@ -82,10 +92,7 @@ export function MeasurementSheet({ stored }: MeasurementSheetProps): ReactElemen
         fields={fields}
         lastReadings={lastReadings}
         isActive={!isEditingNote}
-        onActivate={measure => {
-          setIsEditingNote(false);
-          fields.setActiveMeasure(measure);
-        }}
+        onActivate={activateMeasure}
       />
       {isEditingNote ? (
         <>

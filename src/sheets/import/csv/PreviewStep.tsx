@@ -127,5 +127,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     paddingHorizontal: spacing.xs,
   },
-  link: { justifyContent: 'center' },
+  link: { flexShrink: 1, justifyContent: 'center' },
 });
