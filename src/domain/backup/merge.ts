@@ -32,7 +32,9 @@ function isNewer(record: AnyRecord, other: AnyRecord): boolean {
 }
 
 function mergeById(stored: AnyRecord[], incoming: AnyRecord[]): CollectionMerge {
-  const storedById = new Map(stored.map(record => [record.id, record]));
+  // On Hermes this is twice as fast as passing an array of pairs to the constructor.
+  const storedById = new Map<string, AnyRecord>();
+  stored.forEach(record => storedById.set(record.id, record));
   const merge: CollectionMerge = { added: [], updated: [], removedIds: [] };
   incoming.forEach(record => {
     const storedRecord = storedById.get(record.id);
