@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 export interface FigureProps {
   value: string;
   unit?: string;
-  variant?: 'display' | 'figure' | 'title';
+  variant?: 'figure' | 'title' | 'headline';
   color?: string;
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Sparkline } from '../../components/charts/Sparkline';
-import { Figure } from '../../components/Figure';
+import { Figure, type FigureProps } from '../../components/Figure';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SERIES_LABELS, type Series } from '../../domain/series';
 import { useToday } from '../../hooks/contexts';
@@ -18,15 +18,22 @@ export interface MeasureChipProps {
   series: Series;
 }
 
+function chooseVariant(value: string, windowWidth: number): FigureProps['variant'] {
+  if (windowWidth >= MIN_WIDE_WINDOW_WIDTH) {
+    return 'figure';
+  }
+  return value.length > '99.9'.length ? 'headline' : 'title';
+}
+
 export function MeasureChip({ series }: MeasureChipProps): ReactElement {
   const { value, change, date, spokenLabel } = describeChip(series, useToday());
-  const isWideWindow = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
+  const { width: windowWidth } = useWindowDimensions();
   return (
     <Card variant="metric" accessible role="group" aria-label={spokenLabel} style={styles.chip}>
       <SectionLabel color={colors.textSecondary} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {SERIES_LABELS[series.measure]}
       </SectionLabel>
-      <Figure value={value} unit={series.unit} variant={isWideWindow ? 'figure' : 'title'} />
+      <Figure value={value} unit={series.unit} variant={chooseVariant(value, windowWidth)} />
       {change !== null && (
         <AppText variant="footnoteStrong" color={colors.textSecondary}>
           {change}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { CompactRecompositionChart } from '../../components/charts/CompactRecompositionChart';
@@ -16,7 +16,9 @@ import { resetTrendsRange } from '../../state/trendsStore';
 import { colors, spacing } from '../../theme';
 import { MISSING_VALUE } from '../../utils/formatNumber';
 
-const CHART_HEIGHT = 84;
+const MIN_CHART_HEIGHT = 84;
+/** The window height that the rest of Today needs. The chart takes what is left. */
+const OTHER_CONTENT_HEIGHT = 780;
 
 export interface RecompositionCardProps {
   recomposition: Recomposition;
@@ -25,6 +27,8 @@ export interface RecompositionCardProps {
 /** The hero card: twelve weeks of waist change beside weight change. It opens Trends. */
 export function RecompositionCard({ recomposition }: RecompositionCardProps): ReactElement {
   const navigation = useNavigation();
+  const { height: windowHeight } = useWindowDimensions();
+  const chartHeight = Math.max(MIN_CHART_HEIGHT, windowHeight - OTHER_CONTENT_HEIGHT);
   const lines = [recomposition.waist, recomposition.weight];
 
   function openTrends(): void {
@@ -57,7 +61,7 @@ export function RecompositionCard({ recomposition }: RecompositionCardProps): Re
           ))}
         </View>
         {lines.some(line => line.change !== null) ? (
-          <CompactRecompositionChart recomposition={recomposition} height={CHART_HEIGHT} />
+          <CompactRecompositionChart recomposition={recomposition} height={chartHeight} />
         ) : (
           <View style={styles.placeholder}>
             <AppText variant="bodyStrong">{NEED_MORE_DATA_MESSAGE}</AppText>
@@ -76,5 +80,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxl },
-  placeholder: { minHeight: CHART_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  placeholder: { minHeight: MIN_CHART_HEIGHT, alignItems: 'center', justifyContent: 'center' },
 });
