@@ -133,6 +133,10 @@ module.exports = {
             message: 'Hermes lacks this.',
           },
           {
+            selector: 'ImportSpecifier[imported.name=/^(median|quantile)$/]',
+            message: 'This returns undefined on Hermes 0.12. Use quantileSorted.',
+          },
+          {
             selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
             message: 'Define colours in src/theme/colors.ts.',
           },

@@ -1,5 +1,5 @@
 /** Each function rewrites one special structure as a plain table, and returns any other unchanged. */
-import { median } from 'd3-array';
+import { quantileSorted, sort } from 'd3-array';
 import { parseHeader, type ColumnRole } from './columnNames';
 import { isDateCell } from './dateCells';
 import { parseQuantity } from './quantities';
@@ -103,7 +103,8 @@ export function joinStoneColumns(grid: Grid): Grid {
   const pounds = listDistinctCells(grid.rows, poundIndex).flatMap(
     cell => parseQuantity(cell)?.amount ?? [],
   );
-  const holdsRemainders = (median(pounds) ?? Infinity) < POUNDS_PER_STONE;
+  // d3's `median` passes a generator to `Float64Array.from`, which Hermes 0.12 reads as empty.
+  const holdsRemainders = (quantileSorted(sort(pounds), 0.5) ?? Infinity) < POUNDS_PER_STONE;
   if (!holdsRemainders) {
     return grid;
   }
