@@ -1,5 +1,5 @@
 /** The spreadsheet export: one CSV row for each day that has an entry. */
-import { ascending, mean, sum } from 'd3-array';
+import { ascending, mean } from 'd3-array';
 import Papa from 'papaparse';
 import type { IsoDate } from '../utils/dates';
 import { roundTo } from '../utils/formatNumber';
@@ -18,6 +18,7 @@ import {
   type RecordSet,
   type Workout,
 } from './records';
+import { sumDurations } from './workouts';
 
 interface Day {
   date: IsoDate;
@@ -70,8 +71,7 @@ function countMeals({ meals }: Day, onPlan: boolean): Cell {
 }
 
 function sumWorkoutMinutes({ workouts }: Day): Cell {
-  const isKnown = workouts.length > 0 && workouts.every(workout => workout.durationMin !== null);
-  return isKnown ? sum(workouts, workout => workout.durationMin) : null;
+  return workouts.length === 0 ? null : sumDurations(workouts);
 }
 
 function joinTexts(texts: (string | null)[]): Cell {

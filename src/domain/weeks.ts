@@ -11,14 +11,8 @@ import {
 import { getTimestampDate, type Timestamp } from '../utils/timestamps';
 import { sortByDate, visitDailyMeans } from './dailyValues';
 import type { Measure } from './measures';
-import type {
-  EntryCollection,
-  HealthDaily,
-  Meal,
-  Measurement,
-  RecordSet,
-  Workout,
-} from './records';
+import type { EntryCollection, HealthDaily, Meal, Measurement, RecordSet } from './records';
+import { sumDurations } from './workouts';
 
 /** The figures of one week, Monday to Sunday, in stored units. Null means unknown, never zero. */
 export interface Week {
@@ -151,12 +145,6 @@ function averageDailyMeans(
 function computeAdherencePct(meals: readonly Meal[]): number | null {
   const onPlanCount = meals.filter(meal => meal.onPlan).length;
   return meals.length === 0 ? null : (onPlanCount / meals.length) * 100;
-}
-
-/** Returns null when any duration is unknown, because a partial sum would understate the week. */
-function sumDurations(workouts: readonly Workout[]): number | null {
-  const durations = workouts.map(workout => workout.durationMin);
-  return durations.includes(null) ? null : sum(durations);
 }
 
 function sumKnownValues(values: readonly (number | null)[]): number | null {

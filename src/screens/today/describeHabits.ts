@@ -1,7 +1,7 @@
-import { sum } from 'd3-array';
 import { joinDetails } from '../../domain/entry/describeEntry';
 import { MOOD_LABELS, WORKOUT_TYPE_LABELS } from '../../domain/labels';
 import type { Meal, Mood, Workout } from '../../domain/records';
+import { sumDurations } from '../../domain/workouts';
 
 const NOT_LOGGED = 'Not logged';
 
@@ -15,8 +15,8 @@ export function describeWorkouts(workouts: Workout[]): string {
   if (first === undefined) {
     return NOT_LOGGED;
   }
-  const hasAllDurations = workouts.every(workout => workout.durationMin !== null);
-  const duration = hasAllDurations && `${sum(workouts, workout => workout.durationMin)} min`;
+  const totalMinutes = sumDurations(workouts);
+  const duration = totalMinutes !== null && `${totalMinutes} min`;
   if (workouts.length > 1) {
     return joinDetails([`${workouts.length} workouts`, duration]);
   }
