@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../theme';
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface ErrorTextProps {
   message: string;
@@ -10,7 +11,7 @@ export interface ErrorTextProps {
 
 /** An inline error. Screen readers announce it when it appears. */
 export function ErrorText({ message }: ErrorTextProps): ReactElement {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return (
     <View style={styles.row}>
       <CircleAlert size={16} color={colors.textError} />

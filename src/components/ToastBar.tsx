@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   ReduceMotion,
@@ -10,6 +10,7 @@ import Animated, {
 import { colors, MOTION_DURATION_MS, radius, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface ToastBarProps {
   message: string;
@@ -22,7 +23,7 @@ export function ToastBar({ message, action, durationMs }: ToastBarProps): ReactE
   const entrance = useSharedValue(0);
   const remainingFraction = useSharedValue(1);
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   useEffect(() => {
     entrance.set(withTiming(1, { duration: MOTION_DURATION_MS }));
     // The countdown reports the time left, so it also runs under Reduce Motion.

@@ -1,8 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Button, type ButtonProps } from '../components/Button';
 import { Card } from '../components/Card';
+import { useAnnouncement } from '../components/useAnnouncement';
 import { blockSheetTouches } from '../state/sheetStore';
 import { colors, spacing } from '../theme';
 
@@ -15,10 +16,7 @@ export interface PromptProps {
 
 /** A question inside a sheet. */
 export function Prompt({ title, message, actions }: PromptProps): ReactElement {
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`${title} ${message}`),
-    [title, message],
-  );
+  useAnnouncement(`${title} ${message}`);
   // A question swaps the buttons under the finger when it appears, changes and disappears.
   useEffect(() => {
     blockSheetTouches();

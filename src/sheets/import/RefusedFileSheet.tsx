@@ -1,8 +1,8 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { MessageCard } from '../../components/MessageCard';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { FileRefusal } from '../../domain/fileKinds';
 import { closeSheet } from '../../state/sheetStore';
 import { colors } from '../../theme';
@@ -14,8 +14,7 @@ export interface RefusedFileSheetProps {
 }
 
 export function RefusedFileSheet({ title, refusal }: RefusedFileSheetProps): ReactElement {
-  const announcement = `${refusal.title}. ${refusal.message}`;
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+  useAnnouncement(`${refusal.title}. ${refusal.message}`);
   return (
     <SheetLayout
       title={title}

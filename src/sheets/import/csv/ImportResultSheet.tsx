@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { ErrorText } from '../../../components/ErrorText';
 import { MessageCard } from '../../../components/MessageCard';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import type { CsvCollection } from '../../../domain/csv/mapping';
 import { RECORD_NOUNS } from '../../../domain/labels';
 import type { RecordSet } from '../../../domain/records';
@@ -29,7 +29,7 @@ export function ImportResultSheet({
   const writeChanges = useWriteChanges();
   const { submit, hasFailed } = useSheetSubmit(false);
   const result = `${formatCount(records[collection].length, RECORD_NOUNS[collection])} imported`;
-  useEffect(() => AccessibilityInfo.announceForAccessibility(result), [result]);
+  useAnnouncement(result);
 
   async function undoImport(): Promise<void> {
     await writeChanges({ remove: { [collection]: records[collection].map(record => record.id) } });

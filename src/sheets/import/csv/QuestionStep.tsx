@@ -1,7 +1,8 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { RowGroup } from '../../../components/RowGroup';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import type { Mapping } from '../../../domain/csv/mapping';
 import type { Answer, Question } from '../../../domain/csv/questions';
 import { colors, spacing } from '../../../theme';
@@ -24,7 +25,7 @@ export function QuestionStep({
   onShowColumns,
 }: QuestionStepProps): ReactElement {
   const [selected, setSelected] = useState<Answer | null>(null);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(question.title), [question.title]);
+  useAnnouncement(question.title);
 
   const footer = (
     <ButtonPair
